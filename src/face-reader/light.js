@@ -1,0 +1,40 @@
+// Whether there is enough to see. Skin is only ever compared with the rest of the same face, never
+// with a fixed level, so that these hold for every skin tone.
+import { median, quantile } from 'simple-statistics';
+import { clamp } from '../utils/clamp.js';
+import { apparentWidth, centreOf, cornersOf } from './face.js';
+import { LIMITS } from './limits.js';
+
+const span = (levels) => quantile(levels, 0.95) - quantile(levels, 0.05);
+
+/** The middle of a face, clear of hair and background. */
+const inner = (face) => ({ ...face, size: face.size * 0.6 });
+
+/** The factor that brings a face to the brightness the model reads best. */
+export function gainFor(view, face) {
+  const highlights = quantile(view.levelsIn(inner(face)), 0.9);
+  return clamp(LIMITS.targetLevel / Math.max(highlights, 1), 1, LIMITS.mostGain);
+}
+
+/** Whether nothing in view, face or not, is lit. */
+export const isViewDark = (view) => quantile(view.levelsIn(view.box), 0.98) < LIMITS.brightestLevel;
+
+/** Whether a face's features are lost in too few grey levels, or in the grain of a dim picture. */
+export function isFaceMurky(view, face) {
+  const levels = view.levelsIn(inner(face));
+  const grain = median(levels.slice(1).map((level, i) => Math.abs(level - levels[i])));
+  return span(levels) - grain * LIMITS.grainWeight < LIMITS.faceSpanLevels;
+}
+
+/** Whether an eye is far darker than the cheek below it, or shows neither iris nor lashes. */
+export function isEyeCovered(view, points, eye) {
+  const size = apparentWidth(points, eye);
+  const centre = centreOf(cornersOf(points, eye));
+  const withLids = view.levelsIn({ ...centre, size });
+  const middle = view.levelsIn({ ...centre, size: size * 0.6 });
+  const cheek = median(view.levelsIn({ ...points[eye.cheek], size: size / 2 }));
+  return (
+    quantile(withLids, 0.75) < cheek * LIMITS.lensShare ||
+    span(middle) < cheek * LIMITS.blankEyeShare
+  );
+}

@@ -1,0 +1,41 @@
+/** Every threshold of the face reader. A "face" as a unit is the forehead-to-chin length. */
+export const LIMITS = {
+  /** Side of the square view that the model is shown, in pixels. */
+  viewPx: 384,
+  /** Side of that view around the calibrated place, in faces. */
+  viewFaces: 3,
+  /** Most runs of the model to settle on one face. */
+  passes: 4,
+  /** A face that moved this much since the last run, in faces, is read again: the tracker trails. */
+  settledFaces: 0.08,
+  /** Most faces looked at in one picture. */
+  faces: 3,
+
+  /** How far the driver may be from the calibrated place, in faces. */
+  awayFaces: 1,
+  /** The driver's size, as a share of the calibrated one. */
+  sizeShare: { least: 0.68, most: 1.7 },
+
+  /** Eye height over width when shut, and when wide open. */
+  shutRatio: 0.05,
+  wideRatio: 0.4,
+  /** An eye that looks this much narrower than the other is going behind the nose. */
+  farEyeWidthShare: 0.7,
+  /** Least face length at which shut eyes read as shut, in picture pixels. */
+  smallestFacePx: 50,
+  /** Least room between the eyes and the picture's edge at calibration, in faces. */
+  roomRoundEyesFaces: 0.3,
+
+  /** Grey level (0-255) that the brightest parts of a usable view reach. */
+  brightestLevel: 32,
+  /** Grey levels that a readable face spans from shadow to highlight, over and above its grain. */
+  faceSpanLevels: 8,
+  grainWeight: 3,
+  /** A dark lens leaves an eye under this share of its own cheek's level. */
+  lensShare: 0.45,
+  /** A lens of any shade leaves an eye spanning less than this share of its cheek's level. */
+  blankEyeShare: 0.12,
+  /** A dim face is brightened towards this level, by at most this factor. */
+  targetLevel: 170,
+  mostGain: 10,
+};

@@ -6,7 +6,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/tests/phone/**/*.test.js`],
   setupFiles: ['<rootDir>/tests/setup.js', '<rootDir>/tests/phone/setup.js'],
-  transformIgnorePatterns: [],
+  // Many packages ship JSX or ES modules. Only Babel is left out: it cannot compile itself as it loads.
+  transformIgnorePatterns: ['/node_modules/(@babel/|babel-|@react-native/babel-)'],
 });
 
 export default {

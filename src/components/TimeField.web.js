@@ -77,7 +77,7 @@ const INPUT_CSS = {
 const styles = StyleSheet.create({
   placeholder: {
     position: 'absolute',
-    top: GAP.md,
+    bottom: GAP.md,
     left: GAP.md,
     right: GAP.xl,
     pointerEvents: 'none',

@@ -88,15 +88,22 @@ export function traceRoute(routeLine, { fromM = 0, toM = Infinity, stepM }) {
   return points;
 }
 
-/** Where each leg of the line comes nearest to the point: [{alongM, offM}]. */
+/** Each place where the line, having drawn nearer to the point, draws away: [{alongM, offM}]. */
 export function passesBy(routeLine, point) {
-  return legsOf(routeLine).map((leg) => {
+  const legs = legsOf(routeLine);
+  const feet = legs.map((leg) => {
     const arc = distanceBetween(leg.start, point) / EARTH_RADIUS_M;
     const turn = (bearingBetween(leg.start, point) - leg.bearingDeg) * RADIANS;
     // Napier's rule for the right triangle that the point makes with the leg's great circle.
     const footM = Math.atan2(Math.sin(arc) * Math.cos(turn), Math.cos(arc)) * EARTH_RADIUS_M;
     const foot = pointOnLeg(leg, leg.startM + footM);
     return { alongM: foot.alongM, offM: distanceBetween(foot.point, point) };
+  });
+  // A foot on a corner is a pass only if the other leg comes no nearer, and counts once.
+  return feet.filter(({ alongM }, index) => {
+    const goesOn = alongM === legs[index].endM && index < legs.length - 1;
+    const wasNearer = alongM === legs[index].startM && feet[index - 1]?.alongM < alongM;
+    return !goesOn && !wasNearer;
   });
 }
 

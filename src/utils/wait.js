@@ -1,0 +1,1 @@
+export const wait = (clock, ms) => new Promise((resolve) => clock.after(ms, resolve));

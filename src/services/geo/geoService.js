@@ -96,10 +96,11 @@ export function createGeoService({ isOnline, loadTowns, now }) {
       return { places: [...shown], offline, source };
     },
 
-    async nearestStop(routeLine, { fromM = 0, sampleId = null } = {}) {
+    async nearestStop(routeLine, { fromM = 0, sampleId = null, categories = null } = {}) {
       const stretch = { fromM, toM: fromM + SEARCH.furthestM };
       const places = await findPlaces(routeLine, stretch, { sampleId, category: null });
-      return places?.[0] ?? null;
+      const isWanted = ({ category }) => !sampleId || !categories || categories.includes(category);
+      return places?.find(isWanted) ?? null;
     },
 
     async forget() {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { TimeField } from '../../src/components/TimeField';
+import { TimeField } from '../../src/components/setup/TimeField';
 import { THEMES } from '../../src/constants/theme.js';
 import { timePicker } from './mocks/datetimepicker.js';
 

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dateAt, timeOfDay } from '../utils/timeOfDay.js';
+import { dateAt, timeOfDay } from '../../utils/timeOfDay.js';
 import { TimeButton } from './TimeButton.js';
 
 export function TimeField({ value, onChange, ...field }) {

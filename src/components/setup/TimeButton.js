@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, TextInput, useTheme } from 'react-native-paper';
-import { GAP } from '../constants/layout.js';
-import { timeOfDayText } from '../utils/timeOfDay.js';
+import { GAP } from '../../constants/layout.js';
+import { timeOfDayText } from '../../utils/timeOfDay.js';
 
 /** Looks like an outlined field holding a time, and opens a picker when pressed. */
 export function TimeButton({ label, value, placeholder, error, onPress }) {

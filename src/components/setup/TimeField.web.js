@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, TextInput, useTheme } from 'react-native-paper';
-import { GAP } from '../constants/layout.js';
-import { timeOfDayText } from '../utils/timeOfDay.js';
+import { GAP } from '../../constants/layout.js';
+import { timeOfDayText } from '../../utils/timeOfDay.js';
 
 function parse(text) {
   if (!text) return null;

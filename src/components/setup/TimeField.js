@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
-import { COLUMN_WIDTH, TARGET } from '../constants/layout.js';
-import { device } from '../i18n/device.js';
-import { dateAt, timeOfDay } from '../utils/timeOfDay.js';
+import { COLUMN_WIDTH, TARGET } from '../../constants/layout.js';
+import { device } from '../../i18n/device.js';
+import { dateAt, timeOfDay } from '../../utils/timeOfDay.js';
 import { TimeButton } from './TimeButton.js';
 
 /**

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { TARGET } from '../../constants/layout.js';
+import { Row } from './Row.js';
+
+export function PressableRow({ onPress, label, ...row }) {
+  return (
+    <TouchableRipple role="button" aria-label={label} onPress={onPress}>
+      <Row {...row} style={styles.target} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({ target: { minHeight: TARGET.parked } });

@@ -1,0 +1,83 @@
+export const common = {
+  app: {
+    name: 'Driver Fatigue Break',
+    back: 'Back',
+    next: 'Next',
+    close: 'Close',
+    retry: 'Retry',
+    unsaved: "Couldn't save your preferences. They hold until you close the app.",
+  },
+  notice: {
+    title: 'Safety notice',
+    advisory:
+      'Suggestions and alarms are advisory only. The app can miss signs of sleep, and you may stop at any time. If you feel tired, stop.',
+    notMedical: 'This is not a medical device and makes no medical claim.',
+    keepCarSystem: "Leave your car's own drowsiness detection on. This app only adds to it.",
+  },
+  welcome: {
+    tagline: 'Breaks at the right time, and an alarm if you nod off.',
+    points: [
+      {
+        icon: 'eye-outline',
+        title: 'Watches for sleep',
+        body: 'The front camera sounds an alarm when your eyes close or your head drops.',
+      },
+      {
+        icon: 'coffee-outline',
+        title: 'Times your breaks',
+        body: 'At least every 2 hours, and sooner after a short night or at a drowsy time of day.',
+      },
+      {
+        icon: 'shield-lock-outline',
+        title: 'Keeps nothing',
+        body: 'Journey, sleep, health and camera data are neither stored nor shared. Only your preferences stay on this device.',
+      },
+    ],
+    start: 'Start',
+  },
+  categories: {
+    food: 'Food',
+    culture: 'Culture',
+    leisure: 'Leisure',
+    nature: 'Relaxation/Nature',
+    fuel: 'Fuel & Garage',
+    atm: 'ATM',
+    pharmacy: 'Pharmacy',
+    restArea: 'Rest area',
+    town: 'Town',
+    destination: 'Destination',
+  },
+  alarmCheck: {
+    title: 'Alarm',
+    hint: 'Check that you can hear it over the engine and your music.',
+    test: 'Test alarm',
+    speed: ({ captureMs, readMs }) =>
+      `This device takes ${captureMs} ms to capture a frame and ${readMs} ms to read it.`,
+    fastEnough: 'That is fast enough.',
+    tooSlow: 'That is slow: alarms may come late. A faster phone is recommended.',
+  },
+  settings: {
+    title: 'Settings',
+    volume: 'Alert volume',
+    volumeValue: (percent) => (percent > 0 ? `${percent}%` : 'Quietest'),
+    vibration: 'Vibration',
+    breaks: 'Breaks',
+    interval: 'Break interval',
+    intervalValue: (minutes) => `Every ${minutes} min`,
+    less: (name) => `${name}: less`,
+    more: (name) => `${name}: more`,
+    sensitivity: 'Sensitivity',
+    sensitivityHint: 'How soon the fatigue score warns. Closed eyes always alarm.',
+    sensitivities: { low: 'Low', normal: 'Normal', high: 'High' },
+    privacy: 'Privacy and safety',
+    health: 'Health access',
+    healthHint: 'Fills in the Sleep step',
+    noHealthStore: 'Only on a phone',
+    showNotice: 'Show the welcome notice',
+    credits: 'Towns: GeoNames (CC BY 4.0). Face model: MediaPipe (Apache 2.0).',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'This screen could not be shown. Your trip is kept. If you are driving, stop before you retry.',
+  },
+};

@@ -44,7 +44,7 @@ export function DriveScreen() {
           <SettingsButton />
         </View>
       </View>
-      <DriveStatus />
+      <DriveStatus isSmall={hasCard && height > width} />
     </>
   );
   // A break card needs all the room there is, so the lesser notices wait for it.

@@ -25,7 +25,7 @@ import { clamp } from '../utils/clamp.js';
 function StepperRow({ value, least, most, step, onChange, ...row }) {
   const button = (icon, label, change) => (
     <IconAction
-      mode="contained-tonal"
+      mode="outlined"
       icon={icon}
       label={label(row.title)}
       disabled={clamp(value + change, least, most) === value}

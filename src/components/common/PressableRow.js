@@ -3,12 +3,12 @@ import { TouchableRipple } from 'react-native-paper';
 import { TARGET } from '../../constants/layout.js';
 import { Row } from './Row.js';
 
-export function PressableRow({ onPress, label, ...row }) {
+export function PressableRow({ onPress, ...row }) {
   return (
-    <TouchableRipple role="button" aria-label={label} onPress={onPress}>
+    <TouchableRipple role="button" onPress={onPress}>
       <Row {...row} style={styles.target} />
     </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: TARGET.parked } });
+const styles = StyleSheet.create({ target: { minHeight: TARGET.parked, paddingVertical: 2 } });

@@ -38,7 +38,7 @@ function nextBreakLines(drive, trip) {
 }
 
 /** The gauge, the drive clock and the next break. A tap on the words shows the whole plan. */
-export function DriveStatus() {
+export function DriveStatus({ isSmall }) {
   const { colors } = useTheme();
   const [showsPlan, setShowsPlan] = useState(false);
   const shown = useDrive((drive, trip) => ({
@@ -50,7 +50,7 @@ export function DriveStatus() {
 
   return (
     <Panel style={styles.panel}>
-      <Gauge />
+      <Gauge isSmall={isSmall} />
       <Pressable
         role="button"
         accessibilityHint={text.drive.showPlan}
@@ -64,7 +64,7 @@ export function DriveStatus() {
           <Text variant="titleMedium">{shown.when}</Text>
           <Icon source="chevron-right" size={20} color={colors.onSurfaceVariant} />
         </View>
-        {shown.where ? <Hint>{shown.where}</Hint> : null}
+        {shown.where && !isSmall ? <Hint>{shown.where}</Hint> : null}
       </Pressable>
       {showsPlan && <LivePlan onClose={() => setShowsPlan(false)} />}
     </Panel>
@@ -72,7 +72,7 @@ export function DriveStatus() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: GAP.md, paddingVertical: GAP.sm },
+  panel: { flexDirection: 'row', alignItems: 'center', gap: GAP.md, paddingVertical: GAP.xs },
   words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   next: { flexDirection: 'row', alignItems: 'center' },
   pressed: { opacity: 0.7 },

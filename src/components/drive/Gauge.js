@@ -8,6 +8,7 @@ import { gaugeTone } from '../../rules/drive/carWarning.js';
 import { ScoreDetails } from './ScoreDetails.js';
 
 const SIZE = 96;
+const SMALL_SIZE = 64;
 const STROKE = 10;
 const RADIUS = (SIZE - STROKE) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
@@ -31,13 +32,14 @@ function Arc({ share, color }) {
   );
 }
 
-export function Gauge() {
+export function Gauge({ isSmall }) {
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const shown = useDrive((drive) => ({ score: drive.fatigue.score, tone: gaugeTone(drive) }));
   if (!shown) return null;
 
   const { score, tone } = shown;
+  const size = isSmall ? SMALL_SIZE : SIZE;
   return (
     <>
       <Pressable
@@ -46,15 +48,15 @@ export function Gauge() {
         onPress={() => setOpen(true)}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <Svg width={SIZE} height={SIZE}>
+        <Svg viewBox={`0 0 ${SIZE} ${SIZE}`} width={size} height={size}>
           <Arc share={1} color={colors.outlineVariant} />
           <Arc share={score / 100} color={colors[tone]} />
         </Svg>
         <View style={styles.reading}>
-          <Text variant="headlineLarge" maxFontSizeMultiplier={1.1}>
+          <Text variant={isSmall ? 'titleMedium' : 'headlineLarge'} maxFontSizeMultiplier={1.1}>
             {score}
           </Text>
-          <Text variant="labelLarge" maxFontSizeMultiplier={1.1}>
+          <Text variant={isSmall ? 'labelSmall' : 'labelLarge'} maxFontSizeMultiplier={1.1}>
             {text.gauge.levels[tone]}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, TextInput, useTheme } from 'react-native-paper';
 import { GAP } from '../../constants/layout.js';
 import { timeOfDayText } from '../../utils/timeOfDay.js';
@@ -17,8 +17,8 @@ export function TimeField({ label, value, placeholder, error, onChange }) {
   // A time input has no placeholder of its own, so one is laid over its dashes.
   const showsPlaceholder = Boolean(placeholder) && !value && !isFocused;
 
-  const renderInput = ({ ref, onFocus, onBlur }) => (
-    <>
+  const renderInput = ({ ref, onFocus, onBlur, onLayout }) => (
+    <View onLayout={onLayout}>
       <input
         ref={ref}
         type="time"
@@ -45,7 +45,7 @@ export function TimeField({ label, value, placeholder, error, onChange }) {
           {placeholder}
         </Text>
       )}
-    </>
+    </View>
   );
 
   return (

@@ -8,8 +8,10 @@ export async function askForCamera() {
   return permission?.granted ? { ok: true } : { ok: false, problem: 'denied' };
 }
 
-function remove(entry) {
+// Even naming a file can throw: iOS gives a picture with no address when the disk is full.
+function remove(locate) {
   try {
+    const entry = locate();
     if (entry.exists) entry.delete();
   } catch {
     // The next sweep gets it; the monitor must not stop over a file.
@@ -23,9 +25,9 @@ export async function takeStill(view) {
     quality: 0.6,
     shutterSound: false,
   });
-  remove(new File(uri));
+  remove(() => new File(uri));
   return `data:image/jpeg;base64,${base64}`;
 }
 
 /** Clears the stills that a crash left behind. */
-export const sweepStills = () => remove(new Directory(Paths.cache, 'Camera'));
+export const sweepStills = () => remove(() => new Directory(Paths.cache, 'Camera'));

@@ -1,0 +1,59 @@
+import { Component } from 'react';
+import { files, Paths } from './expo-file-system.js';
+import { createPermission } from './permission.js';
+
+const START_MS = 300;
+const CAPTURE_MS = 40;
+
+export const lens = {
+  permission: createPermission(),
+  /** What is in front of the camera. A still is this, as JSON. */
+  scene: { eyeOpening: 0.3 },
+  captureMs: CAPTURE_MS,
+  /** iOS gives the picture with no `uri` when it cannot write the file. */
+  hasFile: true,
+  mounts: 0,
+  isOn: false,
+  taken: 0,
+  stillsOnDisk: () => [...files].filter((uri) => uri.includes('/Camera/')),
+  reset() {
+    Object.assign(lens, { permission: createPermission(), mounts: 0, taken: 0 });
+    Object.assign(lens, { scene: { eyeOpening: 0.3 }, captureMs: CAPTURE_MS, hasFile: true });
+  },
+};
+
+export const Camera = { requestCameraPermissionsAsync: () => lens.permission.request() };
+
+export class CameraView extends Component {
+  componentDidMount() {
+    lens.mounts += 1;
+    lens.isOn = true;
+    if (lens.permission.status !== 'granted') return;
+    this.timer = setTimeout(() => {
+      this.isReady = true;
+      this.props.onCameraReady();
+    }, START_MS);
+  }
+
+  componentWillUnmount() {
+    clearTimeout(this.timer);
+    this.isReady = false;
+    lens.isOn = false;
+  }
+
+  // The file is written whether or not the picture is also asked for as text.
+  async takePictureAsync({ base64 }) {
+    if (!this.isReady) throw new Error('Camera is not ready yet');
+    lens.taken += 1;
+    const uri = lens.hasFile ? `${Paths.cache.uri}/Camera/${lens.taken}.jpg` : undefined;
+    // No two pictures from a live camera are alike.
+    const picture = JSON.stringify({ ...lens.scene, grain: '.'.repeat(3 * (lens.taken % 50)) });
+    await new Promise((resolve) => setTimeout(resolve, lens.captureMs));
+    if (uri) files.add(uri);
+    return { uri, ...(base64 && { base64: btoa(picture) }) };
+  }
+
+  render() {
+    return null;
+  }
+}

@@ -19,8 +19,10 @@ export function runDrive({ clock, faceSource, onChange, ...start }) {
     if (isStopped) return;
     const before = drive;
     drive = next;
-    if (drive.isSampling) stopSampling ??= startSampling();
-    else stopSampling = stopSampling?.();
+    if (drive.isSampling !== Boolean(before?.isSampling)) {
+      stopSampling?.();
+      stopSampling = drive.isSampling ? startSampling() : null;
+    }
     onChange(drive, before);
   }
 

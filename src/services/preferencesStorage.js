@@ -6,7 +6,7 @@ import { attempt, attemptWithin } from '../utils/attempt.js';
 
 const KEY = 'preferences';
 const FORMAT_VERSION = 1;
-const LOAD_WITHIN_MS = 2 * SECOND;
+const PATIENCE_MS = 2 * SECOND;
 
 let saving = Promise.resolve();
 
@@ -24,8 +24,8 @@ async function write(changes) {
 }
 
 /** The stored preferences, or the defaults if the storage fails or stalls. */
-export const loadPreferences = () => attemptWithin(LOAD_WITHIN_MS, read, preferencesFrom(null));
+export const loadPreferences = () => attemptWithin(PATIENCE_MS, read, preferencesFrom(null));
 
 /** Resolves to whether the changes were stored. */
 export const savePreferences = (changes) =>
-  (saving = saving.then(() => attempt(() => write(changes), false)));
+  (saving = saving.then(() => attemptWithin(PATIENCE_MS, () => write(changes), false)));

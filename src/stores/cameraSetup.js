@@ -25,7 +25,8 @@ function turnOnDevices() {
 }
 
 function turnOffDevices() {
-  stopFollowingAway = stopFollowingAway?.();
+  stopFollowingAway?.();
+  stopFollowingAway = null;
   camera.turnOff();
   reader.close();
   sweepStills();

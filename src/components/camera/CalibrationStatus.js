@@ -35,4 +35,4 @@ export function CalibrationStatus() {
   );
 }
 
-const styles = StyleSheet.create({ status: { flex: 1, gap: GAP.sm } });
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexShrink: 1, gap: GAP.sm } });

@@ -104,7 +104,7 @@ export const setup = {
       failed: 'Not calibrated',
     },
     hints: {
-      off: 'Sit as you drive, then turn the camera on. Pictures never leave this device.',
+      off: 'Sit as you drive, then tap the button below. Pictures never leave this device.',
       starting: 'Allow camera access if you are asked.',
       finding: 'Bring your face inside the guide.',
       measuring: 'Calibrating for 10 seconds. Look at the road and blink as usual.',

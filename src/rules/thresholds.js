@@ -117,5 +117,7 @@ export const ROUTE = {
   nearM: 30_000,
   /** The next break's place is looked for from this far before where the break falls. */
   beforeBreakM: 10_000,
+  /** A break this near the stop guided to is taken there. */
+  atStopM: 2000,
   shownStops: 3,
 };

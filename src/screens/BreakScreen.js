@@ -19,6 +19,7 @@ import { text } from '../i18n/index.js';
 import { SCHEDULE } from '../rules/thresholds.js';
 import { hasMapsApp } from '../services/mapsApp.js';
 import { resumeDriving } from '../stores/drive.js';
+import { stopAtCar } from '../stores/stops.js';
 
 function BreakTimer() {
   const { colors } = useTheme();
@@ -56,7 +57,7 @@ export function BreakScreen({ navigation }) {
       isWatched: drive.isSampling,
       isNapAdvised: drive.isNapAdvised,
       hasCamera: drive.calibration !== null,
-      target: trip.target,
+      target: stopAtCar(trip),
     })) ?? {};
   const tips = [...(isNapAdvised ? text.rest.napFirst : []), ...text.rest.stretches];
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoticeButton, SettingsButton } from '../components/common/Header.js';
@@ -30,10 +30,16 @@ function ClearSpace({ onInset }) {
   return <View ref={space} collapsable={false} onLayout={measure} style={styles.clear} />;
 }
 
-export function DriveScreen() {
+export function DriveScreen({ navigation }) {
   const { width, height } = useWindowDimensions();
   const [inset, setInset] = useState(undefined);
   const hasCard = useDrive((drive) => drive.card !== null);
+  const guidance = useDrive((_drive, trip) => trip.target?.id ?? trip.isToldToPullOver);
+
+  // "Nearest stop" can be pressed over any screen, and its answer is on this one.
+  useEffect(() => {
+    if (guidance && !navigation.isFocused()) navigation.popTo('Drive');
+  }, [guidance, navigation]);
 
   const status = (
     <>
@@ -53,7 +59,7 @@ export function DriveScreen() {
       {!hasCard && <SlowPhoneNotice />}
       {!hasCard && <Guidance />}
       <ClearSpace onInset={setInset} />
-      <StandstillQuestion />
+      {!hasCard && <StandstillQuestion />}
       <BreakCard />
     </View>
   );

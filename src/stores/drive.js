@@ -16,7 +16,14 @@ import { followBackground } from './background.js';
 import { isCalibrating, stopCamera } from './cameraSetup.js';
 import { currentPreferences, usePreferences } from './preferences.js';
 import { createOdometer } from './route.js';
-import { guideTo, guideToNearestStop, refreshStops, stopGuiding, stopsDependOn } from './stops.js';
+import {
+  guideTo,
+  guideToNearestStop,
+  refreshStops,
+  stopAtCar,
+  stopGuiding,
+  stopsDependOn,
+} from './stops.js';
 import { currentTrip, moveTripTo, useTrip, wipeTrip } from './trip.js';
 
 let loop = null;
@@ -99,7 +106,7 @@ export function finishTrip() {
   wipeTrip();
 }
 
-const action = (name) => () => loop?.act(name, { placeId: currentTrip().target?.id });
+const action = (name) => () => loop?.act(name, { placeId: stopAtCar(currentTrip())?.id });
 
 export const answerImOk = action('imOk');
 export const deferProposal = action('later');

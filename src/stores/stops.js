@@ -2,6 +2,7 @@
 import { MINUTE } from '../constants/time.js';
 import { text } from '../i18n/index.js';
 import { planDueAt } from '../rules/drive/proposals.js';
+import { distanceBetween } from '../rules/geometry.js';
 import { speedOn, topStops } from '../rules/progress.js';
 import { ROUTE } from '../rules/thresholds.js';
 import { geoService } from '../services/geo/index.js';
@@ -84,5 +85,9 @@ export function guideTo(target) {
 }
 
 export const guideToNearestStop = async () => guideTo(await nearestStop(currentTrip()));
+
+/** The stop guided to, unless the car is known to be somewhere else. */
+export const stopAtCar = ({ target, position }) =>
+  target && (!position || distanceBetween(position, target) <= ROUTE.atStopM) ? target : null;
 
 export const stopGuiding = () => setTrip({ target: null, isToldToPullOver: false });

@@ -67,6 +67,8 @@ test('6. Long eye closure', async ({ open }) => {
   const app = await open({ clip: 'eyes-close.mp4' });
   await app.driveOnCamera();
   await expect(app.shown('Watching')).toBeVisible();
+  // The monitor goes on under any screen.
+  await app.tap('Settings');
   await expect(app.shown('Your eyes were closed.')).toBeVisible({ timeout: 40_000 });
 
   // In the film the eyes are shut from 4.4 s to 8.9 s, and only blink before that.

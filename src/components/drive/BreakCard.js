@@ -3,6 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { GAP } from '../../constants/layout.js';
 import { useDrive } from '../../hooks/useDrive.js';
 import { text } from '../../i18n/index.js';
+import { ROUTE } from '../../rules/thresholds.js';
 import { deferProposal, dismissProposal, navigateTo } from '../../stores/drive.js';
 import { carPoint } from '../../stores/route.js';
 import { Action } from '../common/Action.js';
@@ -12,10 +13,11 @@ import { PressableRow } from '../common/PressableRow.js';
 import { placeLine } from './placeLine.js';
 
 function noteOnStops(trip) {
-  const { route, sampleId, stopsAhead } = trip;
+  const { route, sampleId, stopsAhead, progressM } = trip;
   if (route && !carPoint(trip)) return text.drive.needsPosition;
   if (stopsAhead.offline) return text.stops.offline;
-  if (stopsAhead.places.length === 0) return text.drive.pullOver;
+  const [first] = stopsAhead.places;
+  if (!first || first.distanceAlongRouteM - progressM > ROUTE.nearM) return text.drive.pullOver;
   return sampleId ? null : text.stops.noPlaceData;
 }
 

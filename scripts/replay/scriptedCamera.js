@@ -19,10 +19,17 @@ export function scriptedCamera(clock, { spans, captureMs, readMs, ...usual }) {
 
   function script(t) {
     const covering = spansAt((t - startedAt) / SECOND);
-    const { eyes, pitch } = Object.assign({ ...usual }, ...covering);
-    const face = covering.at(-1)?.face ?? true;
-    const eyesAndHead = { leftEyeOpen: eyes, rightEyeOpen: eyes, headPitchDeg: pitch };
-    return { t, faceFound: face, ...eyesAndHead, captureMs, readMs };
+    const latest = (field) => covering.findLast((span) => field in span)?.[field] ?? usual[field];
+    const eyes = latest('eyes');
+    return {
+      t,
+      faceFound: covering.at(-1)?.face ?? true,
+      leftEyeOpen: eyes,
+      rightEyeOpen: eyes,
+      headPitchDeg: latest('pitch'),
+      captureMs,
+      readMs,
+    };
   }
 
   return {

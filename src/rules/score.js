@@ -35,5 +35,5 @@ export function scoreOf({ clockTime, sleepHours, fewSteps, drivenMs, perclos }) 
     camera: Math.min(camera.mostPoints, Math.round(perclos * camera.pointsPerPerclos)),
   };
   const baseline = parts.sleep + parts.riskWindow + parts.driving + parts.steps;
-  return { parts, baseline, perclos, score: baseline + parts.camera };
+  return { parts, baseline, score: baseline + parts.camera };
 }

@@ -34,12 +34,19 @@ function followHiddenEyes(sight, areReadable, t) {
   return { lastFaceAt: t, unreadableMs, areEyesHidden };
 }
 
-export const followSight = (sight, { t, faceFound, eyes }) => ({
-  ...sight,
-  face: followLoss(sight.face, faceFound, t),
-  eyes: followLoss(sight.eyes, eyes !== 'unseen', t),
-  ...(faceFound && followHiddenEyes(sight, eyes !== 'unseen', t)),
-});
+export function followSight(sight, { t, faceFound, eyes }) {
+  const areReadable = eyes !== 'unseen';
+  const { lastFaceAt, unreadableMs, areEyesHidden } = faceFound
+    ? followHiddenEyes(sight, areReadable, t)
+    : sight;
+  return {
+    face: followLoss(sight.face, faceFound, t),
+    eyes: followLoss(sight.eyes, areReadable, t),
+    lastFaceAt,
+    unreadableMs,
+    areEyesHidden,
+  };
+}
 
 export function statusOf({ face, eyes, areEyesHidden }, now) {
   const lostFor = ({ lostAt }) => now - (lostAt ?? now);

@@ -40,6 +40,7 @@ export const restartCount = (watch) => ({ ...watch, closure: null, droppedMs: nu
 
 export function observe(watch, sample, calibration) {
   const { t, faceFound } = sample;
+  const { restingPitchDeg } = calibration;
   const eyes = eyesIn(sample, calibration);
   const pace = followPace(watch.pace, sample);
   const stepMs = observedStep(pace, t - (watch.lastFrameAt ?? t));
@@ -52,7 +53,7 @@ export function observe(watch, sample, calibration) {
 
   return {
     closure,
-    droppedMs: followDrop(watch.droppedMs, { sample, ...calibration, stepMs }),
+    droppedMs: followDrop(watch.droppedMs, { sample, restingPitchDeg, stepMs }),
     closedSamples: recordClosed(watch.closedSamples, {
       t,
       before: watch.closure,

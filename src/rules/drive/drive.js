@@ -26,16 +26,18 @@ export const drivenMs = ({ now, legStartedAt, rest }) =>
 
 function fatigueOf(drive) {
   const { now, watch } = drive;
-  const scored = scoreOf({
+  const closedShare = perclos(watch.closedSamples, now);
+  const { parts, baseline, score } = scoreOf({
     clockTime: now + drive.clockShiftMs,
     sleepHours: drive.sleep.hours,
     fewSteps: drive.fewSteps,
     drivenMs: drivenMs(drive),
-    perclos: perclos(watch.closedSamples, now),
+    perclos: closedShare,
   });
-  const level = levelOf(scored.score, drive.preferences.sensitivity);
+  const level = levelOf(score, drive.preferences.sensitivity);
   const mayAlert = drive.isSampling && seesDriver(watch.sight, now);
-  return { ...scored, level: level === 'alert' && !mayAlert ? 'warn' : level };
+  const capped = level === 'alert' && !mayAlert ? 'warn' : level;
+  return { parts, baseline, perclos: closedShare, score, level: capped };
 }
 
 function withPlannedBreak(drive) {
@@ -77,7 +79,10 @@ export function advance(before, now, change = {}) {
 export function startDrive({ now, clockShiftMs = 0, sleep, fewSteps, preferences, calibration }) {
   const drive = {
     ...newLeg(now),
+    now,
     startedAt: now,
+    fatigue: null,
+    plannedBreak: null,
     clockShiftMs,
     sleep,
     fewSteps,

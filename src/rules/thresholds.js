@@ -31,6 +31,8 @@ export const SAMPLING = {
 };
 
 export const SIGHT = {
+  /** Longer than a look over the shoulder. The dot stops being green, and nothing is said. */
+  lookingMs: 3 * SECOND,
   noFaceMs: 10 * SECOND,
   timerOnlyMs: 60 * SECOND,
   /** Frames in a row that end a loss. */

@@ -96,6 +96,27 @@ describe('a camera that cannot see', () => {
     expect([dotState(drive), spoken, alarm.cause]).toEqual(['noEyes', ['noEyes'], 'head']);
   });
 
+  test.each([
+    ['a look over the shoulder leaves the dot green', 2, 'watching'],
+    ['a longer loss turns it grey before it turns amber', 5, 'looking'],
+  ])('%s', async (_, seconds, state) => {
+    const turnedAway = live((ms) => (ms < SECOND ? OPEN : GONE));
+    expect(dotState((await watch(turnedAway, (1 + seconds) * SECOND)).drive)).toBe(state);
+  });
+
+  test('one unreadable frame as the head turns back is not hidden eyes', async () => {
+    const atJunction = live((ms) => {
+      if (during(ms, 1000, 8000)) return GONE;
+      return ms === 8000 ? SUNGLASSES : OPEN;
+    });
+    expect((await watch(atJunction, 15 * SECOND)).spoken).toEqual([]);
+  });
+
+  test('a face found only now and then, with no eyes to read, is amber within 10 s', async () => {
+    const inTheDark = live((ms) => (ms % 2000 === 0 ? SUNGLASSES : GONE));
+    expect(dotState((await watch(inTheDark, 9 * SECOND)).drive)).toBe('noEyes');
+  });
+
   test('a face that keeps coming and going is spoken of once', async () => {
     const flickering = live((ms) => (ms % (90 * SECOND) < 80 * SECOND ? GONE : OPEN));
     expect((await watch(flickering, 8 * MINUTE)).spoken).toEqual(['timerOnly']);

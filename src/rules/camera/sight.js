@@ -9,6 +9,7 @@ export const CLEAR_SIGHT = {
   face: PRESENT,
   eyes: PRESENT,
   lastFaceAt: null,
+  wereEyesReadable: true,
   unreadableMs: 0,
   areEyesHidden: false,
 };
@@ -20,40 +21,46 @@ function followLoss(loss, isSeen, t) {
   return backFrames >= SIGHT.steadyFrames ? PRESENT : { ...loss, backFrames };
 }
 
-/** Weighs unreadable against readable time, so that eyes seen only now and then count as hidden. */
-function followHiddenEyes(sight, areReadable, t) {
-  const stepMs = t - (sight.lastFaceAt ?? t);
+/**
+ * Weighs unreadable against readable time, so that eyes seen only now and then count as hidden.
+ * Time without a face is unreadable only between two unreadable frames, as when it is dark: a head
+ * that turns back to the road often gives one such frame.
+ */
+function followHiddenEyes(sight, { t, stepMs }, areReadable) {
+  const lostMs = sight.wereEyesReadable ? stepMs : t - sight.lastFaceAt;
   const unreadableMs = clamp(
-    sight.unreadableMs + (areReadable ? -stepMs : stepMs),
+    sight.unreadableMs + (areReadable ? -stepMs : lostMs),
     0,
     SIGHT.eyesHiddenMs,
   );
   const areEyesHidden = sight.areEyesHidden
     ? unreadableMs > SIGHT.eyesBackMs
     : unreadableMs === SIGHT.eyesHiddenMs;
-  return { lastFaceAt: t, unreadableMs, areEyesHidden };
+  return { lastFaceAt: t, wereEyesReadable: areReadable, unreadableMs, areEyesHidden };
 }
 
-export function followSight(sight, { t, faceFound, eyes }) {
+export function followSight(sight, frame) {
+  const { t, faceFound, eyes } = frame;
   const areReadable = eyes !== 'unseen';
-  const { lastFaceAt, unreadableMs, areEyesHidden } = faceFound
-    ? followHiddenEyes(sight, areReadable, t)
-    : sight;
   return {
+    ...sight,
+    ...(faceFound && followHiddenEyes(sight, frame, areReadable)),
     face: followLoss(sight.face, faceFound, t),
     eyes: followLoss(sight.eyes, areReadable, t),
-    lastFaceAt,
-    unreadableMs,
-    areEyesHidden,
   };
 }
 
+const lostFor = ({ lostAt }, now) => now - (lostAt ?? now);
+
 export function statusOf({ face, eyes, areEyesHidden }, now) {
-  const lostFor = ({ lostAt }) => now - (lostAt ?? now);
-  if (lostFor(face) >= SIGHT.timerOnlyMs) return 'timerOnly';
-  if (lostFor(face) > SIGHT.noFaceMs) return 'noFace';
-  return areEyesHidden || lostFor(eyes) > SIGHT.noFaceMs ? 'noEyes' : 'watching';
+  if (lostFor(face, now) >= SIGHT.timerOnlyMs) return 'timerOnly';
+  if (lostFor(face, now) > SIGHT.noFaceMs) return 'noFace';
+  return areEyesHidden || lostFor(eyes, now) > SIGHT.noFaceMs ? 'noEyes' : 'watching';
 }
+
+/** Whether the face has yet to be seen, or has been gone for more than a moment. */
+export const isLookingForFace = ({ face, lastFaceAt }, now) =>
+  lastFaceAt === null || lostFor(face, now) > SIGHT.lookingMs;
 
 export const seesDriver = (sight, now) =>
   sight.lastFaceAt !== null && sight.face.lostAt === null && statusOf(sight, now) === 'watching';

@@ -60,7 +60,7 @@ export function observe(watch, sample, calibration) {
       after: closure,
       closedMs,
     }),
-    sight: followSight(watch.sight, { t, faceFound, eyes }),
+    sight: followSight(watch.sight, { t, stepMs, faceFound, eyes }),
     pace,
     lastFrameAt: t,
     nextSampleAt: watch.nextSampleAt + Math.max(slots, 0) * intervalMs,

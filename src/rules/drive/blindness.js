@@ -1,5 +1,5 @@
 // Telling the driver that the camera is not watching: on the dot, and once aloud.
-import { statusOf } from '../camera/sight.js';
+import { isLookingForFace, statusOf } from '../camera/sight.js';
 import { SIGHT } from '../thresholds.js';
 
 export const cameraStatus = ({ calibration, watch, now }) =>
@@ -7,13 +7,13 @@ export const cameraStatus = ({ calibration, watch, now }) =>
 
 /** The status, refined so that 'watching' never covers a camera known to give nothing. */
 export function dotState(drive) {
-  const { calibration, isSampling, watch } = drive;
+  const { calibration, isSampling, watch, now } = drive;
   if (!calibration) return 'off';
   if (!isSampling) return 'paused';
   const status = cameraStatus(drive);
   if (status !== 'watching') return status;
   if (watch.fault) return 'restarting';
-  return watch.sight.lastFaceAt === null ? 'looking' : 'watching';
+  return isLookingForFace(watch.sight, now) ? 'looking' : 'watching';
 }
 
 /** `said` lists the statuses spoken since the camera last watched for a good while. */

@@ -63,7 +63,7 @@ function fakePages(phone) {
       phone.readBy.push(page.key);
       clock.after(TAKES_MS.read, () => say({ id: JSON.parse(json).id, reading }));
     });
-    clock.after(TAKES_MS.pageLoad, () => say({ kind: 'ready' }));
+    clock.after(phone.pageLoadMs, () => say({ kind: 'ready' }));
   }
 
   reader.pages.subscribe(({ list }) => list.filter((page) => !shown.has(page)).forEach(show));
@@ -73,6 +73,7 @@ function fakePages(phone) {
 /** A drive five seconds in. `dots` gathers what the dot shows, and `faults` each failed frame. */
 async function startPhone() {
   const phone = { fault: null, eyes: 0.8, readBy: [], faults: [], dots: new Set() };
+  phone.pageLoadMs = TAKES_MS.pageLoad;
   const [camera, reader] = [fakeLens(phone), fakePages(phone)];
   const source = createCameraFaceSource({ clock, camera, reader });
   camera.turnOn();
@@ -146,6 +147,30 @@ test('a reader page that stops answering without a word is replaced within 5 s',
   phone.fault = null;
   await pass(5 * SECOND);
   expect([phone.faults[0], dotState(phone.drive)]).toEqual(['reader', 'watching']);
+});
+
+describe('after the system kills the reader page', () => {
+  async function killPage(nextLoadMs) {
+    const phone = await startPhone();
+    phone.pageLoadMs = nextLoadMs;
+    phone.reader.pages.getState().list[0].lose();
+    await pass(600);
+    return phone;
+  }
+
+  test('a new one that hangs as it loads is replaced within 5 s', async () => {
+    const phone = await killPage(HOUR);
+    phone.pageLoadMs = TAKES_MS.pageLoad;
+    expect(dotState(phone.drive)).toBe('restarting');
+    await pass(5 * SECOND);
+    expect(dotState(phone.drive)).toBe('watching');
+  });
+
+  test('a hot phone that takes ten times as long to load one still gets it', async () => {
+    const phone = await killPage(10 * TAKES_MS.pageLoad);
+    await pass(30 * SECOND);
+    expect(dotState(phone.drive)).toBe('watching');
+  });
 });
 
 describe('a reader page that has done its share', () => {

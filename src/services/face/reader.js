@@ -1,8 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '../../constants/time.js';
 import { attemptWithin } from '../../utils/attempt.js';
+import { clamp } from '../../utils/clamp.js';
 
-const PATIENCE = { startMs: 30 * SECOND, readMs: 3 * SECOND, retryMs: 1 * SECOND };
+const PATIENCE = {
+  startMs: { least: 2 * SECOND, most: 30 * SECOND },
+  readMs: 3 * SECOND,
+  retryMs: 1 * SECOND,
+};
+
+/**
+ * A page gets twice as long to start as the last one took, or was given: one that hangs is soon
+ * replaced, and a phone that has slowed down still gets one started.
+ */
+const timeToStartAfter = (lastMs) =>
+  clamp(2 * lastMs, PATIENCE.startMs.least, PATIENCE.startMs.most);
 
 /** The model leaks about 10 kB a run, and only a new page gives it back. */
 export const READS_PER_PAGE = 3000;
@@ -19,6 +31,7 @@ export function createReader({ clock }) {
   let hasFailed = false;
   let lastId = 0;
   let retryAt = 0;
+  let startMs = PATIENCE.startMs.most;
 
   const publish = () => pages.setState({ list: [current, next].filter(Boolean) });
 
@@ -29,6 +42,19 @@ export function createReader({ clock }) {
     else current = null;
     hasFailed ||= !current;
     publish();
+  }
+
+  function welcome(page) {
+    page.isReady = true;
+    startMs = timeToStartAfter(clock.now() - page.openedAt);
+  }
+
+  function dropIfHung(page) {
+    if (page.isReady || clock.now() - page.openedAt <= startMs) return;
+    startMs = timeToStartAfter(startMs);
+    lose(page);
+    // It has had its wait already.
+    retryAt = 0;
   }
 
   /** A page as its component sees it: it calls `connect` with a way to post, `hear` and `lose`. */
@@ -44,7 +70,7 @@ export function createReader({ clock }) {
       lose: () => lose(page),
       hear(json) {
         const message = JSON.parse(json);
-        if (message.kind === 'ready') page.isReady = true;
+        if (message.kind === 'ready') welcome(page);
         else if (message.kind === 'broken') lose(page);
         else if (message.id === page.awaited?.id) page.awaited.resolve(message);
       },
@@ -54,7 +80,7 @@ export function createReader({ clock }) {
 
   /** Loading a page competes with reading, so one that still works is replaced only in a calm. */
   function upkeep(isCalm) {
-    if (next && !next.isReady && clock.now() - next.openedAt > PATIENCE.startMs) lose(next);
+    if (next) dropIfHung(next);
     if (current && (current.reads < READS_PER_PAGE || !isCalm)) return;
     if (next?.isReady) [current, next, hasFailed] = [next, null, false];
     else if (!next && clock.now() >= retryAt) next = newPage();

@@ -5,7 +5,7 @@ import globals from 'globals';
 const LAYERS = {
   utils: [],
   constants: [],
-  i18n: ['utils'],
+  i18n: ['constants', 'utils'],
   rules: ['constants', 'utils'],
   'face-reader': ['utils'],
   services: ['rules', 'constants', 'i18n', 'utils'],

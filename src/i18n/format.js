@@ -1,12 +1,11 @@
 import { lightFormat } from 'date-fns';
-
-const MINUTE_MS = 60_000;
+import { MINUTE } from '../constants/time.js';
 
 export const clockTime = (instant) => lightFormat(instant, 'HH:mm');
 
 /** "45 min", "2 h" or "1 h 05 min". */
 export function duration(ms) {
-  const total = Math.round(ms / MINUTE_MS);
+  const total = Math.round(ms / MINUTE);
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')} min`;

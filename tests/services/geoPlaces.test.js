@@ -1,4 +1,5 @@
 import { assert, asyncProperty, constantFrom, integer, nat } from 'fast-check';
+import { MINUTE } from '../../src/constants/time.js';
 import packed from '../../generated/towns.js';
 import { CATEGORIES } from '../../src/constants/categories.js';
 import { locateOnRoute, pointFrom } from '../../src/rules/geometry.js';
@@ -6,7 +7,6 @@ import { createGeoService } from '../../src/services/geo/geoService.js';
 import { SAMPLE_TRIPS } from '../../src/services/geo/sampleTrips.js';
 import { openTownList } from '../../src/services/geo/townList.js';
 
-const MINUTE_MS = 60_000;
 const PARIS = { lat: 48.85341, lon: 2.3488 };
 const LYON = { lat: 45.74846, lon: 4.84671 };
 const DIJON = { lat: 47.31667, lon: 5.01667 };
@@ -169,7 +169,7 @@ describe('the cache', () => {
   test('offline, gives the last results that are still ahead, for ten minutes', async () => {
     const { places } = await geo.placesAhead(toLyon, 'food');
     const fromM = places[2].distanceAlongRouteM + 1;
-    Object.assign(world, { online: false, time: 10 * MINUTE_MS });
+    Object.assign(world, { online: false, time: 10 * MINUTE });
     expect(await geo.placesAhead(toLyon, 'food', { fromM })).toEqual({
       places: places.slice(3),
       offline: true,

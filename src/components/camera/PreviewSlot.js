@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { create } from 'zustand';
 import { CORNER } from '../../constants/layout.js';
+import { useIsLandscape } from '../../hooks/useIsLandscape.js';
 import { text } from '../../i18n/index.js';
 
 /** Where in the window the Camera step wants the preview, or null. */
@@ -17,10 +18,11 @@ export const previewSize = (longer, isLandscape) =>
 export function PreviewSlot() {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
   const slot = useRef(null);
   const [layout, setLayout] = useState(null);
-  const longer = Math.min(320, Math.round((width > height ? width * 0.3 : height * 0.28) / 4) * 4);
+  const longer = Math.min(320, Math.round((isLandscape ? width * 0.3 : height * 0.28) / 4) * 4);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -44,7 +46,7 @@ export function PreviewSlot() {
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={[
         styles.slot,
-        previewSize(longer, width > height),
+        previewSize(longer, isLandscape),
         { backgroundColor: colors.primaryContainer },
       ]}
     >

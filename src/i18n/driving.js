@@ -19,7 +19,8 @@ export const driving = {
     confirmEnd: 'End this trip?',
     confirmEndBody: 'Monitoring and break suggestions stop.',
     keepGoing: 'Keep going',
-    slowPhone: 'This phone is slow, so alarms may come late. A faster phone is recommended.',
+    slowPhone:
+      'Alarms may come late: this phone is slow. If it is hot, move it out of the sun. Otherwise a faster phone is recommended.',
     recalibrate: 'Recalibrate',
     guiding: (metres, instant) => `${distance(metres)} away · about ${clockTime(instant)}`,
     stopGuiding: 'Stop guidance',

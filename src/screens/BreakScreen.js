@@ -14,6 +14,7 @@ import { MapsSearch } from '../components/drive/MapsSearch.js';
 import { PLACE_ICONS } from '../constants/categories.js';
 import { SECOND } from '../constants/time.js';
 import { useDrive } from '../hooks/useDrive.js';
+import { useFrontOnGuidance } from '../hooks/useFrontOnGuidance.js';
 import { counter } from '../i18n/format.js';
 import { text } from '../i18n/index.js';
 import { SCHEDULE } from '../rules/thresholds.js';
@@ -59,6 +60,7 @@ export function BreakScreen({ navigation }) {
       hasCamera: drive.calibration !== null,
       target: stopAtCar(trip),
     })) ?? {};
+  useFrontOnGuidance(navigation);
   const tips = [...(isNapAdvised ? text.rest.napFirst : []), ...text.rest.stretches];
 
   return (

@@ -21,9 +21,13 @@ import {
 import { startDriving } from '../stores/drive.js';
 import { useTrip } from '../stores/trip.js';
 
-/** Step 4 of set-up, and the screen for calibrating again in mid-drive. */
+/**
+ * Step 4 of set-up, and the screen for calibrating again in mid-drive. With `isHandsFree` it starts
+ * by itself and closes on success, so that a slipped mount costs one tap.
+ */
 export function CameraScreen({ navigation, route }) {
   const isMidDrive = route.name === 'Recalibrate';
+  const isHandsFree = route.params?.isHandsFree;
   const isLandscape = useIsLandscape();
   const [choseTimerOnly, setChoseTimerOnly] = useState(false);
   const { stage, problem, speed, isCalibrated, sleep } = useTrip(
@@ -40,8 +44,13 @@ export function CameraScreen({ navigation, route }) {
 
   useEffect(() => {
     enterCameraStep();
+    if (isHandsFree) startCalibration();
     return leaveCameraStep;
-  }, []);
+  }, [isHandsFree]);
+
+  useEffect(() => {
+    if (isHandsFree && stage === 'ready') navigation.popToTop();
+  }, [isHandsFree, stage, navigation]);
 
   function chooseTimerOnly() {
     stopCamera();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoticeButton, SettingsButton } from '../components/common/Header.js';
@@ -11,6 +11,8 @@ import { Guidance, SlowPhoneNotice, StandstillQuestion } from '../components/dri
 import { DriveStatus } from '../components/drive/DriveStatus.js';
 import { GAP } from '../constants/layout.js';
 import { useDrive } from '../hooks/useDrive.js';
+import { useFrontOnGuidance } from '../hooks/useFrontOnGuidance.js';
+import { useIsLandscape } from '../hooks/useIsLandscape.js';
 import { text } from '../i18n/index.js';
 import { takeBreak } from '../stores/drive.js';
 
@@ -31,15 +33,10 @@ function ClearSpace({ onInset }) {
 }
 
 export function DriveScreen({ navigation }) {
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [inset, setInset] = useState(undefined);
   const hasCard = useDrive((drive) => drive.card !== null);
-  const guidance = useDrive((_drive, trip) => trip.target?.id ?? trip.isToldToPullOver);
-
-  // "Nearest stop" can be pressed over any screen, and its answer is on this one.
-  useEffect(() => {
-    if (guidance && !navigation.isFocused()) navigation.popTo('Drive');
-  }, [guidance, navigation]);
+  useFrontOnGuidance(navigation);
 
   const status = (
     <>
@@ -50,7 +47,7 @@ export function DriveScreen({ navigation }) {
           <SettingsButton />
         </View>
       </View>
-      <DriveStatus isSmall={hasCard && height > width} />
+      <DriveStatus isSmall={hasCard && !isLandscape} />
     </>
   );
   // A break card needs all the room there is, so the lesser notices wait for it.
@@ -74,7 +71,7 @@ export function DriveScreen({ navigation }) {
     <View style={styles.fill}>
       <DriveMap inset={inset} />
       <SafeAreaView style={styles.fill}>
-        {width > height ? (
+        {isLandscape ? (
           <View style={[styles.layer, styles.sideBySide]}>
             <View style={styles.column}>
               <View style={styles.controls}>{status}</View>

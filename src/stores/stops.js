@@ -80,7 +80,7 @@ export async function refreshStops() {
 
 /** Guidance stays inside the app, because leaving it stops the camera. Null means pull over. */
 export function guideTo(target) {
-  setTrip({ target, isToldToPullOver: !target });
+  setTrip({ target, isToldToPullOver: !target, timesGuided: currentTrip().timesGuided + 1 });
   say(target ? text.spoken.guiding : text.spoken.pullOver);
 }
 

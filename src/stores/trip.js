@@ -47,6 +47,8 @@ const blankTrip = (id) => ({
   /** The stop being guided to. */
   target: null,
   isToldToPullOver: false,
+  /** Counts each time that guidance is given, even to the same stop. */
+  timesGuided: 0,
   /** {places, offline} for the break card, and the place for the next planned break. */
   stopsAhead: { places: [], offline: false },
   nextBreakPlace: null,

@@ -5,7 +5,24 @@ import { files } from './expo-file-system.js';
 const LOAD_MS = 500;
 const READ_MS = 30;
 
-export const readerPage = { isBroken: false };
+const views = new Set();
+
+export const readerPage = {
+  isBroken: false,
+  /** The system ends the page's process. The view stays, and hears and says nothing more. */
+  kill() {
+    for (const view of views) {
+      const { onContentProcessDidTerminate, onRenderProcessGone } = view.props;
+      view.isDead = true;
+      clearTimeout(view.timer);
+      if (Platform.OS === 'ios') onContentProcessDidTerminate?.({ nativeEvent: {} });
+      else onRenderProcessGone?.({ nativeEvent: { didCrash: false } });
+    }
+  },
+  reset() {
+    readerPage.isBroken = false;
+  },
+};
 
 // The library matches its list against the origin alone, which for a file is just "file://".
 function isListed(uri, originWhitelist = ['http://*', 'https://*']) {
@@ -13,15 +30,16 @@ function isListed(uri, originWhitelist = ['http://*', 'https://*']) {
   return originWhitelist.some((each) => new RegExp(`^${each.replaceAll('*', '.*')}`).test(origin));
 }
 
-function readingOf(picture) {
-  const { eyeOpening } = JSON.parse(atob(picture.replace('data:image/jpeg;base64,', '')));
+function readingOf(picture, place) {
+  const { eyeOpening, x = 240 } = JSON.parse(atob(picture.replace('data:image/jpeg;base64,', '')));
+  if (place && Math.abs(x - place.x) > place.size) return { faceFound: false, problem: null };
   return {
     faceFound: true,
     eyesReadable: true,
     leftEyeOpen: eyeOpening,
     rightEyeOpen: eyeOpening,
     headPitchDeg: 0,
-    place: { x: 240, y: 320, size: 200, pictureWidth: 480 },
+    place: { x, y: 320, size: 200, pictureWidth: 480 },
     problem: null,
   };
 }
@@ -29,6 +47,7 @@ function readingOf(picture) {
 /** A WebView that holds the reader page, which reads the mock camera's stills. */
 export class WebView extends Component {
   componentDidMount() {
+    views.add(this);
     const { source, originWhitelist, allowFileAccess, onError } = this.props;
     const isAllowed =
       Platform.OS === 'ios' ? isListed(source.uri, originWhitelist) : allowFileAccess;
@@ -37,6 +56,7 @@ export class WebView extends Component {
   }
 
   componentWillUnmount() {
+    views.delete(this);
     clearTimeout(this.timer);
   }
 
@@ -46,9 +66,10 @@ export class WebView extends Component {
   }
 
   postMessage(json) {
-    const { id, picture } = JSON.parse(json);
+    if (this.isDead) return;
+    const { id, picture, place } = JSON.parse(json);
     if (readerPage.isBroken) this.tell({ kind: 'broken', cause: 'Context lost' }, READ_MS);
-    else this.tell({ kind: 'reading', id, reading: readingOf(picture) }, READ_MS);
+    else this.tell({ kind: 'reading', id, reading: readingOf(picture, place) }, READ_MS);
   }
 
   render() {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { LEAD_IN_S } from './driver.js';
+import { LEAD_IN_S } from '../../scripts/lib/webApp.js';
 import { test } from './fixture.js';
 
 const PARIS = { latitude: 48.85341, longitude: 2.3488 };

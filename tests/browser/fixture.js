@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { openApp } from './driver.js';
+import { openApp } from '../../scripts/lib/webApp.js';
 
 /** `open` starts the app for one test, which fails if the page throws anything. */
 export const test = base.extend({

@@ -1,7 +1,7 @@
 import { assert, asyncProperty, constantFrom, integer, nat } from 'fast-check';
-import { MINUTE } from '../../src/constants/time.js';
 import packed from '../../generated/towns.js';
 import { CATEGORIES } from '../../src/constants/categories.js';
+import { MINUTE } from '../../src/constants/time.js';
 import { locateOnRoute, pointFrom } from '../../src/rules/geometry.js';
 import { createGeoService } from '../../src/services/geo/geoService.js';
 import { SAMPLE_TRIPS } from '../../src/services/geo/sampleTrips.js';

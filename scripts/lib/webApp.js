@@ -2,9 +2,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { launchChromium } from '../../scripts/lib/chromium.js';
-import { ffmpeg } from '../../scripts/lib/film.js';
-import { serveFolder } from '../../scripts/lib/staticServer.js';
+import { launchChromium } from './chromium.js';
+import { ffmpeg } from './film.js';
+import { serveFolder } from './staticServer.js';
 
 /** The clips are shorter than calibration, so each is led in with its first 4 s, looped. */
 export const LEAD_IN_S = 28;

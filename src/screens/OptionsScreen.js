@@ -1,17 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { Icon, Switch, TouchableRipple } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { AlarmCheck } from '../components/common/AlarmCheck.js';
 import { Choices } from '../components/common/Choices.js';
 import { Header } from '../components/common/Header.js';
 import { Hint } from '../components/common/Hint.js';
-import { IconAction } from '../components/common/IconAction.js';
 import { Panel } from '../components/common/Panel.js';
 import { PressableRow } from '../components/common/PressableRow.js';
 import { Row } from '../components/common/Row.js';
 import { Column, Screen } from '../components/common/Screen.js';
+import { StepperRow } from '../components/common/StepperRow.js';
+import { SwitchRow } from '../components/common/SwitchRow.js';
 import { UnsavedNote } from '../components/common/UnsavedNote.js';
 import { MonitorStrip } from '../components/drive/MonitorStrip.js';
-import { TARGET } from '../constants/layout.js';
 import { text } from '../i18n/index.js';
 import { SENSITIVITIES } from '../rules/preferences.js';
 import { SCHEDULE } from '../rules/thresholds.js';
@@ -19,45 +18,6 @@ import { healthSource } from '../services/health/healthSource';
 import { setPreferences, usePreferences } from '../stores/preferences.js';
 import { setHealthAccess } from '../stores/sleep.js';
 import { useTrip } from '../stores/trip.js';
-import { clamp } from '../utils/clamp.js';
-
-/** Buttons rather than a slider, which is hard to set on a bumpy road. */
-function StepperRow({ value, least, most, step, onChange, ...row }) {
-  const button = (icon, label, change) => (
-    <IconAction
-      mode="outlined"
-      icon={icon}
-      label={label(row.title)}
-      disabled={clamp(value + change, least, most) === value}
-      onPress={() => onChange(clamp(value + change, least, most))}
-    />
-  );
-  return (
-    <Row {...row}>
-      {button('minus', text.settings.less, -step)}
-      {button('plus', text.settings.more, step)}
-    </Row>
-  );
-}
-
-/** The whole row is the switch, so that it is easy to hit. */
-function SwitchRow({ isOn, onChange, disabled = false, ...row }) {
-  return (
-    <TouchableRipple
-      role="switch"
-      aria-label={row.title}
-      aria-checked={isOn}
-      disabled={disabled}
-      onPress={() => onChange(!isOn)}
-    >
-      <Row {...row} style={styles.target}>
-        <View aria-hidden style={styles.inert}>
-          <Switch value={isOn} disabled={disabled} focusable={false} />
-        </View>
-      </Row>
-    </TouchableRipple>
-  );
-}
 
 /** Settings. Each control applies at once, in mid-drive too. */
 export function OptionsScreen({ navigation }) {
@@ -135,8 +95,3 @@ export function OptionsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: TARGET.parked },
-  inert: { pointerEvents: 'none' },
-});

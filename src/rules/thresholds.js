@@ -10,6 +10,8 @@ export const EYES = {
   forgivenGapMs: 500,
   /** A shorter closure is a blink. */
   blinkMs: 500,
+  /** Most of the time that an alert driver's blinks take up: 30 a minute, of 0.3 s. */
+  blinkingShare: 0.15,
   perclosWindowMs: 60 * SECOND,
 };
 
@@ -69,6 +71,8 @@ export const SCORE = {
   /** The score raises the same level no more often than this. */
   repeatMs: 3 * MINUTE,
   lastingWarnMs: 15 * MINUTE,
+  /** A score that dips no more than this far under the warn level has not recovered from it. */
+  recoveryPoints: 5,
 };
 
 export const ALARM = { repeatWithinMs: 10 * MINUTE, lockMs: 5 * SECOND };

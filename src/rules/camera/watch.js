@@ -59,6 +59,7 @@ export function observe(watch, sample, calibration) {
       before: watch.closure,
       after: closure,
       closedMs,
+      pace,
     }),
     sight: followSight(watch.sight, { t, stepMs, faceFound, eyes }),
     pace,

@@ -1,12 +1,13 @@
 import { createSimulatedClock } from '../../scripts/lib/simulatedClock.js';
-import { MINUTE, SECOND } from '../../src/constants/time.js';
+import { HOUR, MINUTE, SECOND } from '../../src/constants/time.js';
 import { cameraStatus, dotState } from '../../src/rules/drive/blindness.js';
+import { advance, withSample } from '../../src/rules/drive/drive.js';
 import { runDrive } from '../../src/services/driveLoop.js';
 import {
   createScriptedFaceSource,
   listScript,
 } from '../../src/services/face/scriptedFaceSource.js';
-import { CALIBRATED, face, MORNING, RESTED_DRIVER } from './driving.js';
+import { CALIBRATED, face, MORNING, RESTED_DRIVER, setOff } from './driving.js';
 
 const [OPEN, SHUT, DOWN] = [face(), face(0.1), face(0.8, -25)];
 const GONE = { faceFound: false };
@@ -75,6 +76,48 @@ describe('with extra frames', () => {
     const calibration = { ...CALIBRATED, restingPitchDeg: -15 };
     const lookingDown = live(() => DOWN);
     expect((await watch(lookingDown, 5 * SECOND, { calibration })).alarm).toBeNull();
+  });
+});
+
+describe('on a phone too slow to time a blink', () => {
+  const slowly = (viewAt) => live((ms) => ({ ...viewAt(ms), captureMs: 700, readMs: 100 }));
+  const pointsFor = async (shutMs, everyMs) => {
+    const eyes = slowly((ms) => (ms % everyMs < shutMs ? SHUT : OPEN));
+    return (await watch(eyes, 2 * MINUTE)).drive.fatigue.parts.camera;
+  };
+
+  test('ordinary blinking adds no points', async () => {
+    expect(await pointsFor(250, 3030)).toBe(0);
+  });
+
+  test('heavy lids still do', async () => {
+    expect(await pointsFor(780, 2730)).toBeGreaterThanOrEqual(15);
+  });
+});
+
+describe('a score that crosses the warn level again', () => {
+  // Short sleep and the afternoon give 35 points, and each droop gives 3 for a minute.
+  const afternoon = { clockShiftMs: 5 * HOUR, sleep: { hours: 5, wakeTime: MORNING - HOUR } };
+
+  function cardsFor(droopsInMinute) {
+    let drive = setOff(afternoon);
+    const shown = new Set();
+    for (let ms = 0; ms < 14 * MINUTE; ms += 500) {
+      const droopMs = droopsInMinute(Math.floor(ms / MINUTE)) * 2000;
+      const t = MORNING + ms;
+      const view = ms % MINUTE < droopMs && ms % 2000 < 1000 ? SHUT : OPEN;
+      drive = advance(withSample(drive, t, { t, ...view }), t);
+      if (drive.card) shown.add(drive.card.shownAt);
+    }
+    return shown.size;
+  }
+
+  test('after a small dip is one lasting spell, with one card', () => {
+    expect(cardsFor((minute) => (minute % 2 === 0 ? 5 : 4))).toBe(1);
+  });
+
+  test('after a real recovery brings a new card', () => {
+    expect(cardsFor((minute) => (minute % 5 === 0 ? 5 : 0))).toBe(3);
   });
 });
 

@@ -14,6 +14,7 @@ export const newLeg = (now) => ({
   card: null,
   proposals: NO_PROPOSALS,
   car: NO_CAR_WARNING,
+  isTired: false,
   isNapAdvised: false,
 });
 

@@ -15,10 +15,10 @@ export const countWarning = ({ car, now }) => ({
 });
 
 /** Whether a second sign backs the car's warning, which makes a proposal urgent. */
-export function doSignsAgree({ car, fatigue, lastAlarmAt }) {
+export function doSignsAgree({ car, isTired, lastAlarmAt }) {
   if (car.count === 0) return false;
   const hasAlarmed = lastAlarmAt !== null && lastAlarmAt >= car.firstAt - CAR.agreesWithAlarmMs;
-  return car.count > 1 || fatigue.level !== 'ok' || hasAlarmed;
+  return car.count > 1 || isTired || hasAlarmed;
 }
 
 /** A standing warning keeps the gauge at least amber, and changes neither score nor level. */

@@ -6,8 +6,9 @@ import { perclos } from '../camera/perclos.js';
 import { seesDriver } from '../camera/sight.js';
 import { observe, resumeWatch, signOfSleep, startWatch } from '../camera/watch.js';
 import { plannedBreak } from '../schedule.js';
-import { levelOf, scoreOf } from '../score.js';
+import { levelLimits, levelOf, scoreOf } from '../score.js';
 import { longAwakeAt } from '../sleep.js';
+import { SCORE } from '../thresholds.js';
 import { ACTIONS } from './actions.js';
 import { alarmOnScore, raiseAlarm } from './alarm.js';
 import { followBlindness, NOTHING_SAID } from './blindness.js';
@@ -52,11 +53,15 @@ function withSampling(drive) {
   return { ...drive, isSampling, watch: resumeWatch(drive.watch, drive.now) };
 }
 
+/** A score that hovers at the warn level is one lasting spell. */
+const staysTired = (drive, score) =>
+  drive.isTired && score >= levelLimits(drive.preferences.sensitivity).warn - SCORE.recoveryPoints;
+
 function withFatigue(drive) {
-  const next = { ...drive, fatigue: fatigueOf(drive) };
-  const { dueAt } = drive.proposals.fatigue;
-  const isNewlyTired = next.fatigue.level !== 'ok' && (drive.fatigue?.level === 'ok' || !dueAt);
-  return isNewlyTired ? proposeOnTiring(next) : next;
+  const fatigue = fatigueOf(drive);
+  const isHigh = fatigue.level !== 'ok';
+  const next = { ...drive, fatigue, isTired: isHigh || staysTired(drive, fatigue.score) };
+  return isHigh && !drive.isTired ? proposeOnTiring(next) : next;
 }
 
 /** In order: each step may use what those before it worked out. */

@@ -64,6 +64,7 @@ export async function startCalibration() {
   if (isDeviceProblem(problem) && !currentTrip().calibration) turnOffDevices();
   // The driver is looking at the road, not at the screen.
   if (ok) say(text.spoken.calibrated);
+  else if (currentTrip().drive) say(text.spoken.notCalibrated);
 }
 
 /** Loads the reader while the driver reads the instructions. */

@@ -4,6 +4,7 @@ import { text } from '../../src/i18n/index.js';
 import { isStatus, moveApp, pass, press, shows, startWatchedDrive } from './app.js';
 import { audio } from './mocks/expo-audio.js';
 import { lens } from './mocks/expo-camera.js';
+import { voice } from './mocks/expo-speech.js';
 import { readerPage } from './mocks/react-native-webview.js';
 
 async function setEyes(eyeOpening) {
@@ -64,6 +65,21 @@ test('a slipped mount turns the dot amber, and a tap on the dot mends it', async
   await pass(12 * SECOND);
   await press("Can't see your face");
   await pass(13 * SECOND);
+  await expectAlarmOnClosure();
+});
+
+test('a calibration that fails in mid-drive is said aloud, and the earlier one stands', async () => {
+  await startWatchedDrive();
+  lens.scene = { eyeOpening: 0.05, x: 20 };
+  await pass(12 * SECOND);
+  await press("Can't see your face");
+  await pass(14 * SECOND);
+  expect(shows(text.camera.problems.eyesShut)).toBe(true);
+  expect(voice.said.at(-1).text).toBe(text.spoken.notCalibrated);
+
+  lens.scene = { eyeOpening: 0.3 };
+  await press('Back to the drive');
+  await pass(2 * SECOND);
   await expectAlarmOnClosure();
 });
 

@@ -7,10 +7,27 @@ const FOREHEAD = 10;
 const CHIN = 152;
 const TEMPLES = [234, 454];
 
-/** Landmark numbers for the driver's own right and left eye, and the cheek below each. */
+/**
+ * Landmark numbers for the driver's own right and left eye. A lens covers the skin at `under`, and
+ * leaves the forehead `above` it and the nose and cheek `below` it bare.
+ */
 export const EYES = [
-  { corners: [33, 133], upperLid: [160, 159, 158], lowerLid: [144, 145, 153], cheek: 205 },
-  { corners: [263, 362], upperLid: [387, 386, 385], lowerLid: [373, 374, 380], cheek: 425 },
+  {
+    corners: [33, 133],
+    upperLid: [160, 159, 158],
+    lowerLid: [144, 145, 153],
+    under: 119,
+    above: [108, 9],
+    below: [5, 207],
+  },
+  {
+    corners: [263, 362],
+    upperLid: [387, 386, 385],
+    lowerLid: [373, 374, 380],
+    under: 348,
+    above: [337, 9],
+    below: [5, 427],
+  },
 ];
 
 const flatDistance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);

@@ -2,10 +2,11 @@
 // with a fixed level, so that these hold for every skin tone.
 import { median, quantile } from 'simple-statistics';
 import { clamp } from '../utils/clamp.js';
-import { apparentWidth, centreOf, cornersOf } from './face.js';
 import { LIMITS } from './limits.js';
 
-const span = (levels) => quantile(levels, 0.95) - quantile(levels, 0.05);
+export const levelOf = ([red, green, blue]) => 0.3 * red + 0.59 * green + 0.11 * blue;
+
+export const span = (levels) => quantile(levels, 0.95) - quantile(levels, 0.05);
 
 /** The middle of a face, clear of hair and background. */
 const inner = (face) => ({ ...face, size: face.size * 0.6 });
@@ -17,24 +18,12 @@ export function gainFor(view, face) {
 }
 
 /** Whether nothing in view, face or not, is lit. */
-export const isViewDark = (view) => quantile(view.levelsIn(view.box), 0.98) < LIMITS.brightestLevel;
+export const isViewDark = (view, strictness = 1) =>
+  quantile(view.levelsIn(view.box), 0.98) < LIMITS.brightestLevel * strictness;
 
 /** Whether a face's features are lost in too few grey levels, or in the grain of a dim picture. */
-export function isFaceMurky(view, face) {
+export function isFaceMurky(view, face, strictness = 1) {
   const levels = view.levelsIn(inner(face));
   const grain = median(levels.slice(1).map((level, i) => Math.abs(level - levels[i])));
-  return span(levels) - grain * LIMITS.grainWeight < LIMITS.faceSpanLevels;
-}
-
-/** Whether an eye is far darker than the cheek below it, or shows neither iris nor lashes. */
-export function isEyeCovered(view, points, eye) {
-  const size = apparentWidth(points, eye);
-  const centre = centreOf(cornersOf(points, eye));
-  const withLids = view.levelsIn({ ...centre, size });
-  const middle = view.levelsIn({ ...centre, size: size * 0.6 });
-  const cheek = median(view.levelsIn({ ...points[eye.cheek], size: size / 2 }));
-  return (
-    quantile(withLids, 0.75) < cheek * LIMITS.lensShare ||
-    span(middle) < cheek * LIMITS.blankEyeShare
-  );
+  return span(levels) - grain * LIMITS.grainWeight < LIMITS.faceSpanLevels * strictness;
 }

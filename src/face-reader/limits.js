@@ -26,16 +26,27 @@ export const LIMITS = {
   /** Least room between the eyes and the picture's edge at calibration, in faces. */
   roomRoundEyesFaces: 0.3,
 
-  /** Grey level (0-255) that the brightest parts of a usable view reach. */
-  brightestLevel: 32,
+  /**
+   * Grey level (0-255) that the brightest parts of a usable view reach. In a dark cabin those parts
+   * are the face, so this stays under what dark skin gives at dusk.
+   */
+  brightestLevel: 20,
   /** Grey levels that a readable face spans from shadow to highlight, over and above its grain. */
   faceSpanLevels: 8,
   grainWeight: 3,
-  /** A dark lens leaves an eye under this share of its own cheek's level. */
-  lensShare: 0.45,
-  /** A lens of any shade leaves an eye spanning less than this share of its cheek's level. */
-  blankEyeShare: 0.12,
   /** A dim face is brightened towards this level, by at most this factor. */
   targetLevel: 170,
   mostGain: 10,
+
+  /** A dark lens leaves the skin under an eye below this share of the bare skin's level. */
+  lensShare: 0.68,
+  /** A coloured lens moves this much of that skin's colour between red, green and blue. */
+  lensTint: 0.1,
+  /** Levels added to each of the three first, since a near-black patch has no colour to speak of. */
+  tintFloorLevels: 3,
+  /** A lens of any shade leaves an eye spanning less than this share of the bare skin's level. */
+  blankEyeShare: 0.12,
+
+  /** Eyes whose opening is under this are plainly shut, and need only this share of each limit. */
+  plainlyShut: { opening: 0.2, strictness: 0.75 },
 };

@@ -1,12 +1,15 @@
 // The square part of a picture that the model is shown. Positions going in and out are picture
 // pixels, and a `box` is {x, y, size} about its centre.
+import { median } from 'simple-statistics';
 import { clamp } from '../utils/clamp.js';
+import { levelOf } from './light.js';
 import { LIMITS } from './limits.js';
 
 const PX = LIMITS.viewPx;
 
-/** Samples along each side of a measured box. */
-const GRID = 24;
+/** Samples along each side of a box whose levels, or whose colour, is measured. */
+const LEVELS_GRID = 24;
+const COLOUR_GRID = 10;
 
 const canvas = Object.assign(document.createElement('canvas'), { width: PX, height: PX });
 const pen = canvas.getContext('2d', { willReadFrequently: true, alpha: false });
@@ -19,12 +22,20 @@ export function drawView(picture, { x, y, size }) {
   const original = pen.getImageData(0, 0, PX, PX).data;
   const hidden = [];
 
-  function levelAt(px, py) {
+  function colourAt(px, py) {
     const column = clamp(Math.round((clamp(px, 1, picture.width - 2) - left) * scale), 0, PX - 1);
     const row = clamp(Math.round((clamp(py, 1, picture.height - 2) - top) * scale), 0, PX - 1);
     const at = (row * PX + column) * 4;
-    return 0.3 * original[at] + 0.59 * original[at + 1] + 0.11 * original[at + 2];
+    return [original[at], original[at + 1], original[at + 2]];
   }
+
+  const coloursIn = (box, grid) =>
+    Array.from({ length: grid ** 2 }, (_, i) =>
+      colourAt(
+        box.x + ((i % grid) / (grid - 1) - 0.5) * box.size,
+        box.y + (Math.floor(i / grid) / (grid - 1) - 0.5) * box.size,
+      ),
+    );
 
   const paintOver = (box) =>
     pen.fillRect(box.x - box.size / 2, box.y - box.size / 2, box.size, box.size);
@@ -40,13 +51,13 @@ export function drawView(picture, { x, y, size }) {
     }),
 
     /** Grey levels across a box, row by row, as the camera gave them. */
-    levelsIn: (box) =>
-      Array.from({ length: GRID ** 2 }, (_, i) =>
-        levelAt(
-          box.x + ((i % GRID) / (GRID - 1) - 0.5) * box.size,
-          box.y + (Math.floor(i / GRID) / (GRID - 1) - 0.5) * box.size,
-        ),
-      ),
+    levelsIn: (box) => coloursIn(box, LEVELS_GRID).map(levelOf),
+
+    /** The median [red, green, blue] of a box, as the camera gave it. */
+    colourOf(box) {
+      const colours = coloursIn(box, COLOUR_GRID);
+      return [0, 1, 2].map((channel) => median(colours.map((colour) => colour[channel])));
+    },
 
     brighten(gain) {
       const bright = new ImageData(PX, PX);

@@ -11,11 +11,17 @@ export const span = (levels) => quantile(levels, 0.95) - quantile(levels, 0.05);
 /** The middle of a face, clear of hair and background. */
 const inner = (face) => ({ ...face, size: face.size * 0.6 });
 
-/** The factor that brings a face to the brightness the model reads best. */
-export function gainFor(view, face) {
-  const highlights = quantile(view.levelsIn(inner(face)), 0.9);
+/** The part of an upright face round its eyes and the bridge of its nose. */
+const roundEyes = ({ x, y, size }) => ({ x, y: y - size * 0.2, size: size / 3 });
+
+function gainIn(view, box) {
+  const highlights = quantile(view.levelsIn(box), 0.9);
   return clamp(LIMITS.targetLevel / Math.max(highlights, 1), 1, LIMITS.mostGain);
 }
+
+/** The factor that brings the eyes to the brightness the model reads best, even in a shadow. */
+export const gainFor = (view, face) =>
+  Math.min(gainIn(view, roundEyes(face)), gainIn(view, inner(face)) * LIMITS.shadedEyesGain);
 
 /** Whether nothing in view, face or not, is lit. */
 export const isViewDark = (view, strictness = 1) =>

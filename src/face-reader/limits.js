@@ -37,6 +37,8 @@ export const LIMITS = {
   /** A dim face is brightened towards this level, by at most this factor. */
   targetLevel: 170,
   mostGain: 10,
+  /** Eyes in a shadow get at most this many times the face's gain, or the rest would burn out. */
+  shadedEyesGain: 2,
 
   /** A dark lens leaves the skin under an eye below this share of the bare skin's level. */
   lensShare: 0.68,

@@ -26,21 +26,27 @@ const isTinted = ({ under, above, below }, strictness) =>
   [...above, ...below].every((bare) => tintGap(under, bare) * strictness > LIMITS.lensTint);
 
 /** Whether an eye shows neither iris nor lashes. */
-const isBlank = (eyeLevels, { above, below }, strictness) =>
-  span(eyeLevels) < meanLevel([...above, ...below]) * LIMITS.blankEyeShare * strictness;
+const isBlank = ({ eyeSpan, above, below }, strictness) =>
+  eyeSpan < meanLevel([...above, ...below]) * LIMITS.blankEyeShare * strictness;
 
-export function isEyeCovered(view, points, eye, strictness = 1) {
+function measure(view, points, eye) {
   const size = apparentWidth(points, eye);
   const colourAt = (index) => view.colourOf({ ...points[index], size: size / 2 });
-  const skin = {
+  return {
+    eye,
+    eyeSpan: span(view.levelsIn({ ...centreOf(cornersOf(points, eye)), size: size * 0.6 })),
     under: colourAt(eye.under),
     above: eye.above.map(colourAt),
     below: eye.below.map(colourAt),
   };
-  const eyeLevels = view.levelsIn({ ...centreOf(cornersOf(points, eye)), size: size * 0.6 });
-  return (
-    isDarkened(skin, strictness) ||
-    isTinted(skin, strictness) ||
-    isBlank(eyeLevels, skin, strictness)
-  );
+}
+
+const isCovered = (look, strictness) =>
+  [isDarkened, isTinted, isBlank].some((test) => test(look, strictness));
+
+/** Those of the eyes that no lens hides. Lenses come in pairs, so one puts the other eye in doubt. */
+export function bareEyes(view, points, eyes, strictness) {
+  const looks = eyes.map((eye) => measure(view, points, eye));
+  const doubt = looks.some((look) => isCovered(look, strictness)) ? LIMITS.secondLensStrictness : 1;
+  return looks.filter((look) => !isCovered(look, strictness * doubt)).map(({ eye }) => eye);
 }

@@ -40,14 +40,19 @@ export const LIMITS = {
   /** Eyes in a shadow get at most this many times the face's gain, or the rest would burn out. */
   shadedEyesGain: 2,
 
-  /** A dark lens leaves the skin under an eye below this share of the bare skin's level. */
-  lensShare: 0.68,
+  /**
+   * A dark lens leaves the skin under an eye below this share of the bare skin's level. Dark circles
+   * reach about 0.7, which must stay clear of it even with `secondLensStrictness`.
+   */
+  lensShare: 0.55,
   /** A coloured lens moves this much of that skin's colour between red, green and blue. */
   lensTint: 0.1,
   /** Levels added to each of the three first, since a near-black patch has no colour to speak of. */
   tintFloorLevels: 3,
   /** A lens of any shade leaves an eye spanning less than this share of the bare skin's level. */
   blankEyeShare: 0.12,
+  /** With one eye covered, the other must clear these limits by this factor. */
+  secondLensStrictness: 1.2,
 
   /** Eyes whose opening is under this are plainly shut, and need only this share of each limit. */
   plainlyShut: { opening: 0.2, strictness: 0.75 },

@@ -7,7 +7,7 @@ import {
   outline,
   pitchDeg,
 } from './face.js';
-import { isEyeCovered } from './lenses.js';
+import { bareEyes } from './lenses.js';
 import { isFaceMurky, isViewDark } from './light.js';
 import { LIMITS } from './limits.js';
 
@@ -46,9 +46,7 @@ export function readingOf(picture, { view, points }) {
   const inSight = eyesInSight(picture, points);
   const strictness = strictnessFor(points, inSight);
   const blinding = faceProblem(view, face, strictness);
-  const eyes = blinding
-    ? []
-    : inSight.filter((eye) => !isEyeCovered(view, points, eye, strictness));
+  const eyes = blinding ? [] : bareEyes(view, points, inSight, strictness);
   // An eye that is out of sight is given the other's opening.
   const [right = 0, left = right] = eyes.map((eye) => eyeOpening(points, eye));
   const cutOff = isCutOff(points, picture) ? 'cutOff' : null;

@@ -30,7 +30,15 @@ function landmarks(opening) {
   return points;
 }
 
-function painter({ skin, cabin = [90, 90, 90], lens, reflection, fringe, visorShade = 1 }) {
+function painter({
+  skin,
+  cabin = [90, 90, 90],
+  lens,
+  leftLens = lens,
+  reflection,
+  fringe,
+  visorShade = 1,
+}) {
   const features = skin.map((level) => level * 0.3);
 
   function surfaceAt(x, y) {
@@ -40,7 +48,8 @@ function painter({ skin, cabin = [90, 90, 90], lens, reflection, fringe, visorSh
     if (aside < 28 && y > 342 && y < 358) return features;
     const [across, down] = [Math.abs(aside - EYE.aside), Math.abs(y - EYE.y)];
     const isOnEye = across < EYE.width / 2 && down < 6;
-    if (lens && across < 28 && y > 250 && y < 302) return (isOnEye && reflection) || lens;
+    const cover = x > MIDDLE ? leftLens : lens;
+    if (cover && across < 28 && y > 250 && y < 302) return (isOnEye && reflection) || cover;
     return isOnEye ? features : skin;
   }
 

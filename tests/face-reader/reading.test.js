@@ -44,6 +44,21 @@ describe('on any skin', () => {
     expectOnAnySkin((skin) => ({ lens: skin }), HIDDEN);
   });
 
+  test('one hidden eye leaves the other trusted', () => {
+    expectOnAnySkin(() => ({ leftLens: [8, 8, 8] }), READABLE);
+  });
+
+  test('a lens lightened by glare is known by its twin', () => {
+    const glaring = (skin) => ({ lens: shaded(skin, 0.6), reflection: [230, 230, 230] });
+    expectOnAnySkin(glaring, READABLE);
+    expectOnAnySkin((skin) => ({ ...glaring(skin), leftLens: shaded(skin, 0.4) }), HIDDEN);
+  });
+
+  test('dark circles are no lens, even beside a hidden eye', () => {
+    const circles = (skin) => ({ lens: shaded(skin, 0.7), reflection: shaded(skin, 0.2) });
+    expectOnAnySkin((skin) => ({ ...circles(skin), leftLens: [8, 8, 8] }), READABLE);
+  });
+
   test('a dark lens under a fringe as dark as itself still hides the eye', () => {
     expectOnAnySkin(() => ({ lens: [8, 8, 8], fringe: [8, 8, 8] }), HIDDEN);
   });
@@ -71,7 +86,7 @@ describe('in poor light', () => {
 
 test.each([
   ['light', { skin: skinOf(18), cabin: [4, 4, 4] }],
-  ['lens', { skin: skinOf(100), lens: skinOf(60), reflection: skinOf(20) }],
+  ['lens', { skin: skinOf(100), lens: skinOf(48), reflection: skinOf(20) }],
 ])('a borderline %s does not end a closure, and never vouches for open eyes', (_, scene) => {
   expect(read({ ...scene, opening: SHUT }).eyesReadable).toBe(true);
   expect(read({ ...scene, opening: 0.7 }).eyesReadable).toBe(false);

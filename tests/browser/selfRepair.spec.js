@@ -24,3 +24,13 @@ test('A lost WebGL context turns the dot amber, and the next closure alarms', as
   await expect(app.shown('Watching')).toBeVisible();
   await expect(app.shown('Your eyes were closed.')).toBeVisible({ timeout: 80_000 });
 });
+
+test('A camera stream that ends turns the dot amber, and is started again', async ({ open }) => {
+  const app = await open({ clip: 'eyes-close.mp4' });
+  await app.driveOnCamera();
+  await expect(app.shown('Watching')).toBeVisible();
+
+  await app.page.locator('video').evaluate((video) => video.srcObject.getTracks()[0].stop());
+  await expect(app.shown('Camera restarting')).toBeVisible();
+  await expect(app.shown('Watching')).toBeVisible();
+});

@@ -15,6 +15,8 @@ export async function askForCamera() {
 }
 
 export async function takeStill(view) {
+  // expo-camera goes on giving black pictures after its stream has ended, as if the lens were covered.
+  if (!document.querySelector('video').srcObject.active) throw new Error('The camera has stopped');
   const { uri } = await view.takePictureAsync({ imageType: 'jpg', quality: 0.7 });
   return uri;
 }

@@ -5,6 +5,7 @@ import { LIMITS } from './limits.js';
 
 const FOREHEAD = 10;
 const CHIN = 152;
+const MOUTH = 14;
 const TEMPLES = [234, 454];
 
 /**
@@ -69,9 +70,10 @@ const isInside = ({ x, y }, { width, height }) => x >= 0 && y >= 0 && x <= width
 export const isEyeInPicture = (points, eye, picture) =>
   cornersOf(points, eye).every((corner) => isInside(corner, picture));
 
-/** Whether the picture's edge leaves too little room round the eyes for a nod or a lean. */
+/** Whether the picture's edge hides the mouth, or leaves the eyes no room for a nod or a lean. */
 export function isCutOff(points, picture) {
   const eyes = centreOf(EYES.flatMap((eye) => cornersOf(points, eye)));
   const room = Math.min(eyes.x, eyes.y, picture.width - eyes.x, picture.height - eyes.y);
-  return room < outline(points).size * LIMITS.roomRoundEyesFaces;
+  const isCramped = room < outline(points).size * LIMITS.roomRoundEyesFaces;
+  return isCramped || !isInside(points[MOUTH], picture);
 }

@@ -14,7 +14,13 @@ export const skinOf = (level) => [1.25, 0.92, 0.75].map((share) => share * level
 
 function landmarks(opening) {
   const at = (aside, y) => ({ x: MIDDLE + aside, y, z: 0 });
-  const points = { 10: at(0, 200), 152: at(0, 400), 234: at(-80, 300), 454: at(80, 300) };
+  const points = {
+    10: at(0, 200),
+    14: at(0, 350),
+    152: at(0, 400),
+    234: at(-80, 300),
+    454: at(80, 300),
+  };
   const height = EYE.width * (LIMITS.shutRatio + opening * (LIMITS.wideRatio - LIMITS.shutRatio));
   EYES.forEach((eye, i) => {
     const aside = i === 0 ? -EYE.aside : EYE.aside;

@@ -91,3 +91,11 @@ test.each([
   expect(read({ ...scene, opening: SHUT }).eyesReadable).toBe(true);
   expect(read({ ...scene, opening: 0.7 }).eyesReadable).toBe(false);
 });
+
+test.each([
+  ['below the chin', 410, null],
+  ['at the nose', 335, 'cutOff'],
+])('a picture that ends %s, at %i px, has the problem %s', (_, height, problem) => {
+  const reading = readingOf({ ...PICTURE, height }, faceScene({ skin: skinOf(120) }));
+  expect(reading.problem).toBe(problem);
+});

@@ -7,6 +7,7 @@ export const driving = {
     sinceStart: 'driven',
     nextBreak: (instant) => `Next break ${clockTime(instant)}`,
     breakDue: 'Break due now',
+    breakSoon: 'Take a break soon',
     arrival: (metres, instant) => `Arrive in ${distance(metres)}, about ${clockTime(instant)}`,
     placeAhead: (name, metres, instant) => `${name} · ${distance(metres)} · ${clockTime(instant)}`,
     needsPosition: 'Places need your position',
@@ -21,6 +22,7 @@ export const driving = {
     keepGoing: 'Keep going',
     slowPhone:
       'Alarms may come late: this phone is slow. If it is hot, move it out of the sun. Otherwise a faster phone is recommended.',
+    closeNotice: 'Close this notice',
     recalibrate: 'Recalibrate',
     guiding: (metres, instant) => `${distance(metres)} away · about ${clockTime(instant)}`,
     stopGuiding: 'Stop guidance',

@@ -108,7 +108,8 @@ export const setup = {
       starting: 'Allow camera access if you are asked.',
       finding: 'Bring your face inside the guide.',
       measuring: 'Calibrating for 10 seconds. Look at the road and blink as usual.',
-      ready: 'Calibrated. If you move the phone, calibrate again.',
+      ready:
+        'Calibrated. Check that the face in the guide is yours. If you move the phone, calibrate again.',
     },
     problems: {
       noFace: "Can't find your face. Point the phone at it, no further than an arm's length.",

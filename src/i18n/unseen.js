@@ -2,7 +2,7 @@
 export const unseen = {
   spoken: {
     calibrated: 'Camera ready.',
-    notCalibrated: "The camera couldn't be set up. Try again while parked.",
+    notCalibrated: (advice) => `The camera is not calibrated. ${advice}`,
     proposal: {
       schedule: 'Time for a break.',
       riskWindow: 'Time for a break. This is a drowsy time of day.',

@@ -48,6 +48,8 @@ export const SIGHT = {
 
 export const CALIBRATION = {
   detectFrames: 10,
+  /** In mid-drive, the longest that the monitor waits for a face to calibrate on. */
+  findMs: 10 * SECOND,
   lengthMs: 10 * SECOND,
   /** Least share of frames that must show the face with nothing wrong. */
   usableShare: 0.75,
@@ -123,7 +125,8 @@ export const ROUTE = {
   nearM: 30_000,
   /** The next break's place is looked for from this far before where the break falls. */
   beforeBreakM: 10_000,
-  /** A break this near the stop guided to is taken there. */
-  atStopM: 2000,
+  /** A break this near the stop guided to is taken there. A town is known only by its centre. */
+  atStopM: 300,
+  inTownM: 2000,
   shownStops: 3,
 };

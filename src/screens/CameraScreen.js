@@ -10,8 +10,10 @@ import { Column } from '../components/common/Screen.js';
 import { SetupStep } from '../components/setup/SetupStep.js';
 import { SleepCautions } from '../components/setup/SleepCautions.js';
 import { COLUMN_WIDTH, GAP } from '../constants/layout.js';
+import { useDrive } from '../hooks/useDrive.js';
 import { useIsLandscape } from '../hooks/useIsLandscape.js';
 import { text } from '../i18n/index.js';
+import { hasBreakQuestion } from '../rules/drive/breaks.js';
 import {
   enterCameraStep,
   leaveCameraStep,
@@ -22,12 +24,12 @@ import { startDriving } from '../stores/drive.js';
 import { useTrip } from '../stores/trip.js';
 
 /**
- * Step 4 of set-up, and the screen for calibrating again in mid-drive. With `isHandsFree` it starts
- * by itself and closes on success, so that a slipped mount costs one tap.
+ * Step 4 of set-up, and the screen for calibrating again in mid-drive. It never closes by itself:
+ * only the driver can see that the face in the guide is theirs, and not a passenger's.
  */
 export function CameraScreen({ navigation, route }) {
   const isMidDrive = route.name === 'Recalibrate';
-  const isHandsFree = route.params?.isHandsFree;
+  const startsAtOnce = route.params?.startsAtOnce;
   const isLandscape = useIsLandscape();
   const [choseTimerOnly, setChoseTimerOnly] = useState(false);
   const { stage, problem, speed, isCalibrated, sleep } = useTrip(
@@ -39,18 +41,15 @@ export function CameraScreen({ navigation, route }) {
       sleep: trip.sleep,
     })),
   );
+  const hasQuestion = useDrive(hasBreakQuestion);
   const hasFailed = stage === 'failed';
   const isTimerOnly = !isCalibrated && (hasFailed || (stage === 'off' && choseTimerOnly));
 
   useEffect(() => {
     enterCameraStep();
-    if (isHandsFree) startCalibration();
+    if (startsAtOnce) startCalibration();
     return leaveCameraStep;
-  }, [isHandsFree]);
-
-  useEffect(() => {
-    if (isHandsFree && stage === 'ready') navigation.popToTop();
-  }, [isHandsFree, stage, navigation]);
+  }, [startsAtOnce]);
 
   function chooseTimerOnly() {
     stopCamera();
@@ -84,8 +83,9 @@ export function CameraScreen({ navigation, route }) {
       {isMidDrive && (
         <Action
           grow
-          mode={stage === 'ready' ? 'contained' : 'text'}
-          label={text.camera.backToDrive}
+          driving
+          mode={stage === 'ready' || hasQuestion ? 'contained' : 'outlined'}
+          label={hasQuestion ? text.drive.seeProposal : text.camera.backToDrive}
           onPress={() => navigation.popToTop()}
         />
       )}

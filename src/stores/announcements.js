@@ -50,7 +50,9 @@ export function announceChanges(drive, before) {
   if (now.card && now.card !== then.card) {
     lines.push(now.card.urgent ? text.spoken.urgent : text.spoken.proposal[now.card.reason]);
   }
-  if (now.isAskingIfBreak && !then.isAskingIfBreak) lines.push(text.spoken.takingBreak);
+  // A card hides the question, and already says to take a break.
+  const isAsked = now.isAskingIfBreak && !then.isAskingIfBreak;
+  if (isAsked && !drive.card) lines.push(text.spoken.takingBreak);
   for (const line of lines) say(line, drive);
 }
 

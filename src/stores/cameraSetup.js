@@ -44,7 +44,9 @@ async function measureFace(signal) {
   if (!permission.ok) return permission;
   turnOnDevices();
   const onProgress = (cameraSetup) => setTrip({ cameraSetup });
-  return calibrate({ clock, faceSource, onProgress, signal });
+  const { drive, calibration } = currentTrip();
+  const isMonitorWaiting = Boolean(drive && calibration);
+  return calibrate({ clock, faceSource, onProgress, signal, isMonitorWaiting });
 }
 
 /** In mid-drive, the earlier calibration stands until a new one succeeds. */
@@ -64,7 +66,7 @@ export async function startCalibration() {
   if (isDeviceProblem(problem) && !currentTrip().calibration) turnOffDevices();
   // The driver is looking at the road, not at the screen.
   if (ok) say(text.spoken.calibrated);
-  else if (currentTrip().drive) say(text.spoken.notCalibrated);
+  else if (currentTrip().drive) say(text.spoken.notCalibrated(text.camera.problems[problem]));
 }
 
 /** Loads the reader while the driver reads the instructions. */

@@ -113,7 +113,6 @@ export const deferProposal = action('later');
 export const dismissProposal = action('dismiss');
 export const reportCarWarning = action('carWarning');
 export const takeBreak = action('takeBreak');
-export const confirmStandstill = action('confirmStandstill');
 export const denyStandstill = action('denyStandstill');
 export const resumeDriving = action('resume');
 

@@ -87,7 +87,10 @@ export function guideTo(target) {
 export const guideToNearestStop = async () => guideTo(await nearestStop(currentTrip()));
 
 /** The stop guided to, unless the car is known to be somewhere else. */
-export const stopAtCar = ({ target, position }) =>
-  target && (!position || distanceBetween(position, target) <= ROUTE.atStopM) ? target : null;
+export function stopAtCar({ target, position }) {
+  if (!target || !position) return target;
+  const withinM = target.category === 'town' ? ROUTE.inTownM : ROUTE.atStopM;
+  return distanceBetween(position, target) <= withinM ? target : null;
+}
 
 export const stopGuiding = () => setTrip({ target: null, isToldToPullOver: false });

@@ -38,6 +38,7 @@ const blankTrip = (id) => ({
   /** The drive as the rules see it: fatigue, alarm, card, breaks. */
   drive: null,
   isAway: false,
+  hasReadSlowNotice: false,
 
   position: null,
   /** Metres along the route. */

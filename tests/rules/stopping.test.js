@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../../src/constants/time.js';
+import { raiseAlarm } from '../../src/rules/drive/alarm.js';
 import { drivenMs, withAction, withPosition } from '../../src/rules/drive/drive.js';
 import { pointFrom } from '../../src/rules/geometry.js';
 import { MORNING, setOff } from './driving.js';
@@ -31,7 +32,7 @@ describe('a long standstill', () => {
   });
 
   test('that was a break is dated from when the car stopped', () => {
-    const { breaks } = tap(tap(asked(), 'confirmStandstill'), 'resume');
+    const { breaks } = tap(tap(asked(), 'takeBreak'), 'resume');
     expect(breaks).toMatchObject([{ at: MORNING + 30 * MINUTE, durationMin: 11 }]);
   });
 
@@ -78,4 +79,12 @@ describe('on a break', () => {
     expect([drive.rest, drive.breaks.length]).toEqual([null, 1]);
     expect(drivenMs(drive)).toBeLessThan(MINUTE);
   });
+});
+
+test.each([
+  ['imOk', { urgent: true }],
+  ['nearestStop', null],
+])("after the car's warning and an alarm, %s leaves the card %j", (answer, card) => {
+  const alarmed = raiseAlarm(tap(afterHalfAnHour(), 'carWarning'), 'eyes');
+  expect(tap(alarmed, answer)).toMatchObject({ alarm: null, card });
 });

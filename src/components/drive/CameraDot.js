@@ -24,7 +24,7 @@ export function CameraDot() {
     <Pressable
       role="button"
       accessibilityHint={text.drive.recalibrate}
-      onPress={() => navigation.navigate('Recalibrate', { isHandsFree: isAmber })}
+      onPress={() => navigation.navigate('Recalibrate', { startsAtOnce: isAmber })}
       style={({ pressed }) => [styles.pill, { backgroundColor }, pressed && styles.pressed]}
     >
       <View testID={`dot-${tone}`} style={[styles.dot, { backgroundColor: colors[tone] }]} />

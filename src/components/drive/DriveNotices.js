@@ -2,9 +2,10 @@ import { PLACE_ICONS } from '../../constants/categories.js';
 import { useDrive } from '../../hooks/useDrive.js';
 import { text } from '../../i18n/index.js';
 import { distanceBetween } from '../../rules/geometry.js';
-import { confirmStandstill, denyStandstill } from '../../stores/drive.js';
+import { denyStandstill, takeBreak } from '../../stores/drive.js';
 import { carPoint, etaAfter } from '../../stores/route.js';
 import { stopGuiding } from '../../stores/stops.js';
+import { setTrip } from '../../stores/trip.js';
 import { Action } from '../common/Action.js';
 import { Callout } from '../common/Callout.js';
 import { IconAction } from '../common/IconAction.js';
@@ -42,13 +43,18 @@ export function StandstillQuestion() {
   if (!useDrive((drive) => drive.isAskingIfBreak)) return null;
   return (
     <Callout icon="coffee-outline" title={text.drive.standstill}>
-      <Action driving label={text.drive.yes} onPress={confirmStandstill} />
+      <Action driving label={text.drive.yes} onPress={takeBreak} />
       <Action driving mode="outlined" label={text.drive.no} onPress={denyStandstill} />
     </Callout>
   );
 }
 
 export function SlowPhoneNotice() {
-  if (!useDrive((drive) => drive.watch.pace.isSlow)) return null;
-  return <Callout tone="warn" icon="speedometer-slow" message={text.drive.slowPhone} />;
+  if (!useDrive((drive, trip) => drive.watch.pace.isSlow && !trip.hasReadSlowNotice)) return null;
+  const close = () => setTrip({ hasReadSlowNotice: true });
+  return (
+    <Callout tone="warn" icon="speedometer-slow" message={text.drive.slowPhone}>
+      <IconAction icon="close" label={text.drive.closeNotice} onPress={close} />
+    </Callout>
+  );
 }

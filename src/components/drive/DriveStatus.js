@@ -6,6 +6,7 @@ import { MINUTE } from '../../constants/time.js';
 import { useDrive } from '../../hooks/useDrive.js';
 import { duration } from '../../i18n/format.js';
 import { text } from '../../i18n/index.js';
+import { isDrowsy } from '../../rules/drive/breaks.js';
 import { drivenMs } from '../../rules/drive/drive.js';
 import { planDueAt } from '../../rules/drive/proposals.js';
 import { carPoint, etaAfter } from '../../stores/route.js';
@@ -18,17 +19,16 @@ import { LivePlan } from './LivePlan.js';
 /** The two lines about the next break: when, and where. */
 function nextBreakLines(drive, trip) {
   const { route, progressM, nextBreakPlace: place } = trip;
-  const when =
-    drive.plannedBreak.at <= drive.now
-      ? text.drive.breakDue
-      : text.drive.nextBreak(planDueAt(drive) + drive.clockShiftMs);
+  const overdue = drive.plannedBreak.at <= drive.now && text.drive.breakDue;
+  const pressing = overdue || (isDrowsy(drive) && text.drive.breakSoon);
+  const when = overdue || text.drive.nextBreak(planDueAt(drive) + drive.clockShiftMs);
   if (!route) return { when };
   if (!carPoint(trip)) return { when, where: text.drive.needsPosition };
 
   const ahead = (metres) => [metres - progressM, etaAfter(trip, metres - progressM)];
   if (nextBreakM(trip) >= route.distanceM) {
     const where = text.drive.arrival(...ahead(route.distanceM));
-    return { when: drive.plannedBreak.at <= drive.now ? when : text.plan.noBreak, where };
+    return { when: pressing || text.plan.noBreak, where };
   }
   const isAhead = place?.distanceAlongRouteM >= progressM;
   return {

@@ -18,16 +18,23 @@ export const newLeg = (now) => ({
   isNapAdvised: false,
 });
 
+/** Whether anything on this leg, other than the time, calls for a break. */
+export const isDrowsy = (drive) =>
+  isCarWarningStanding(drive) || drive.isNapAdvised || drive.isTired;
+
+export const hasBreakQuestion = ({ card, isAskingIfBreak }) => card !== null || isAskingIfBreak;
+
 function reasonFor(drive) {
-  const { isNapAdvised, fatigue, proposals } = drive;
-  if (isCarWarningStanding(drive) || isNapAdvised || fatigue.level !== 'ok') return 'drowsy';
-  return proposals.plan.shownAt === null ? 'manual' : 'schedule';
+  if (isDrowsy(drive)) return 'drowsy';
+  return drive.proposals.plan.shownAt === null ? 'manual' : 'schedule';
 }
 
 /** `rest.stop` is where and when the car stopped, and null while it is still pulling over. */
-export function beginBreak(drive, { placeId = null, since = drive.now } = {}) {
+export function beginBreak(drive, { placeId = null } = {}) {
   const { now, motion } = drive;
-  const stop = isMoving(motion, now) ? null : { at: since, point: motion?.point ?? null };
+  // Yes to "Taking a break?" dates the break from when the car stopped.
+  const at = drive.isAskingIfBreak ? motion.since : now;
+  const stop = isMoving(motion, now) ? null : { at, point: motion?.point ?? null };
   return {
     ...drive,
     rest: { askedAt: now, stop, placeId, reason: reasonFor(drive) },

@@ -17,12 +17,13 @@ function speedOf(samples) {
 /**
  * Finds the driver's face, then measures it. Each frame reports {stage, progress, eyeOpening,
  * problem}. Resolves to {ok, calibration, speed}, to {ok: false, problem}, or, once `signal` is
- * aborted, to null.
+ * aborted, to null. With `isMonitorWaiting` it gives up on a face that it cannot soon find.
  */
-export async function calibrate({ clock, faceSource, onProgress, signal }) {
+export async function calibrate({ clock, faceSource, onProgress, signal, isMonitorWaiting }) {
   let streak = 0;
   let measured = [];
   let workedAt = clock.now();
+  const findBy = isMonitorWaiting ? clock.now() + CALIBRATION.findMs : Infinity;
 
   while (!signal.aborted) {
     const isFinding = streak < CALIBRATION.detectFrames;
@@ -33,6 +34,9 @@ export async function calibrate({ clock, faceSource, onProgress, signal }) {
 
     if (!sample.fault || sample.fault === 'starting') workedAt = sample.t;
     if (sample.t - workedAt > GIVE_UP_MS) return { ok: false, problem: `${sample.fault}Failed` };
+    if (isFinding && !sample.faceFound && sample.t > findBy) {
+      return { ok: false, problem: problemIn(sample) };
+    }
     // A camera that restarts, as after a visit to another app, starts the measuring again.
     if (sample.fault === 'starting') [streak, measured] = [0, []];
     else if (isFinding) streak = sample.faceFound ? streak + 1 : 0;

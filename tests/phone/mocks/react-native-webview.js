@@ -31,8 +31,13 @@ function isListed(uri, originWhitelist = ['http://*', 'https://*']) {
 }
 
 function readingOf(picture, place) {
-  const { eyeOpening, x = 240 } = JSON.parse(atob(picture.replace('data:image/jpeg;base64,', '')));
-  if (place && Math.abs(x - place.x) > place.size) return { faceFound: false, problem: null };
+  const {
+    eyeOpening,
+    x = 240,
+    isEmpty,
+  } = JSON.parse(atob(picture.replace('data:image/jpeg;base64,', '')));
+  const isElsewhere = place && Math.abs(x - place.x) > place.size;
+  if (isEmpty || isElsewhere) return { faceFound: false, problem: null };
   return {
     faceFound: true,
     eyesReadable: true,

@@ -69,6 +69,7 @@ export function CameraScreen({ navigation, route }) {
       {calibrateLabel && (
         <Action
           grow
+          driving={isMidDrive}
           mode={isCalibratingNext ? 'contained' : 'outlined'}
           label={calibrateLabel}
           onPress={startCalibration}
